@@ -1,0 +1,54 @@
+import type { ReadonlyStore } from '../services/store';
+
+/** The text on the system clipboard. A sensitive clip, or one copied in a protected field, is never one. */
+export interface CopiedText {
+  /** Bounded in length, but longer than the AI limit whenever the clip is. */
+  text: string;
+  /** Equal for equal text. A keyed hash that is safe to store; null while the key is unavailable. */
+  fingerprint: string | null;
+  /** Epoch milliseconds. */
+  copiedAt: number;
+  /** Keyglot itself copied it. */
+  isOwn: boolean;
+}
+
+export type ClipboardEntry = {
+  id: string;
+  /** Epoch milliseconds. */
+  createdAt: number;
+} & (
+  | { kind: 'text'; text: string }
+  | { kind: 'image'; fileName: string; mimeType: string }
+  | { kind: 'damaged' }
+);
+
+export interface HistoryState {
+  /** `unavailable`: the key or database cannot be read now. `keyLost`: only `deleteAll` helps. */
+  status: 'loading' | 'ready' | 'unavailable' | 'keyLost';
+  /** In the user's order. */
+  pinned: readonly ClipboardEntry[];
+  /** Newest first. */
+  recent: readonly ClipboardEntry[];
+}
+
+/** Mutations reject when the write fails, and `state` then stays as it was. */
+export interface ClipboardHistory {
+  state: ReadonlyStore<HistoryState>;
+  /** Reads the history and drops expired entries. Also retries after `unavailable`. */
+  load(): Promise<void>;
+  setPinned(id: string, isPinned: boolean): Promise<void>;
+  addPinnedText(text: string): Promise<void>;
+  editPinnedText(id: string, text: string): Promise<void>;
+  movePinned(id: string, toIndex: number): Promise<void>;
+  deleteEntry(id: string): Promise<void>;
+  /** Deletes the unpinned entries. */
+  clearRecent(): Promise<void>;
+  /** Deletes every entry, pins included. Also recovers from `keyLost`. */
+  deleteAll(): Promise<void>;
+}
+
+export interface Clipboard {
+  /** Follows the system clipboard, also while the keyboard is hidden. */
+  copiedText: ReadonlyStore<CopiedText | null>;
+  history: ClipboardHistory;
+}

@@ -1,0 +1,62 @@
+import { Pressable, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `card` sits on a companion card; `keyboard` sits on the keyboard's background. */
+  surface?: 'card' | 'keyboard';
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  surface = 'card',
+  className = '',
+}: SegmentedControlProps<Value>) {
+  const { hasOutlines } = useTheme();
+  const trackClass =
+    surface === 'card' ? 'min-h-12 bg-background' : 'min-h-10 bg-card';
+  const selectedClass = hasOutlines
+    ? 'border border-accent bg-control'
+    : 'bg-control';
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-xl p-1 ${trackClass} ${className}`}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            hitSlop={{ top: 4, bottom: 4 }}
+            className={`flex-1 items-center justify-center rounded-lg px-1 active:opacity-70 ${
+              isSelected ? selectedClass : ''
+            }`}
+          >
+            <AppText
+              size="label"
+              weight={isSelected ? 'semibold' : 'regular'}
+              tone={isSelected ? 'text' : 'mutedText'}
+              className="text-center"
+            >
+              {option.label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+export const common = {
+  'common.cancel': 'Cancel',
+  'common.close': 'Close',
+  'common.delete': 'Delete',
+  'common.loading': 'Loading',
+  'common.retry': 'Try again',
+  'common.undo': 'Undo',
+  'feature.translate': 'Translate',
+  'feature.grammar': 'Grammar',
+  'feature.rewrite': 'Rewrite',
+  'feature.ask': 'Ask',
+  'strength.1': 'Light',
+  'strength.2': 'Medium',
+  'strength.3': 'Strong',
+} as const;

@@ -1,0 +1,3 @@
+export function KeyGrid() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClipboardPanel() {
+  return null;
+}

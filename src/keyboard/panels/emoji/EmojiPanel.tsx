@@ -1,0 +1,3 @@
+export function EmojiPanel() {
+  return null;
+}

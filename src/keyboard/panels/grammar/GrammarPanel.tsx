@@ -1,0 +1,3 @@
+export function GrammarPanel() {
+  return null;
+}

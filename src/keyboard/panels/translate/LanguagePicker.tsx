@@ -1,0 +1,3 @@
+export function LanguagePicker(_props: { side: 'theirLang' | 'myLang' }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SuggestionStrip() {
+  return null;
+}
