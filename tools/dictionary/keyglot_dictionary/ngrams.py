@@ -26,13 +26,16 @@ class Ngrams:
     def select(self, rows: IntArray | NDArray[np.bool_]) -> "Ngrams":
         return Ngrams(self.tokens[rows], self.probabilities[rows])
 
+    def scale(self, factors: FloatArray) -> "Ngrams":
+        return Ngrams(self.tokens, self.probabilities * factors)
+
     def sort(self) -> "Ngrams":
         return self.select(np.argsort(pack_tokens(self.tokens), kind="stable"))
 
     def map_tokens(self, new_tokens: IntArray) -> "Ngrams":
         """Replace token `t` with `new_tokens[t]`, dropping rows where that is negative."""
         tokens = new_tokens[self.tokens]
-        return Ngrams(tokens, self.probabilities).select((tokens >= 0).all(axis=1)).sort()
+        return Ngrams(tokens, self.probabilities).select(tokens.min(axis=1) >= 0).sort()
 
     def find_rows(self, tokens: IntArray) -> IntArray:
         """Return the row of each n-gram in `tokens`, or -1. The table must be sorted."""
@@ -76,6 +79,30 @@ class TrigramModel:
             self.trigrams.probabilities,
             self._trigram_fallbacks,
             len(bigrams.tokens),
+        )
+
+    def reweight(self, weights: FloatArray) -> "TrigramModel":
+        """Multiply the probability of token `t` by `weights[t]` and normalize every context."""
+        unigram_total = float(self.unigrams @ weights)
+        bigram_factors = weights[self.bigrams.tokens[:, 1]]
+        bigram_fallbacks = self._bigram_weights[self._bigram_contexts] * self._bigram_fallbacks
+        bigram_totals = self._bigram_weights * unigram_total + np.bincount(
+            self._bigram_contexts,
+            bigram_factors * (self.bigrams.probabilities - bigram_fallbacks),
+            len(self.unigrams),
+        )
+        trigram_factors = weights[self.trigrams.tokens[:, 2]]
+        trigram_fallbacks = self._trigram_weights[self._trigram_contexts] * self._trigram_fallbacks
+        trigram_totals = self._trigram_weights * bigram_totals[self.bigrams.tokens[:, 1]]
+        trigram_totals += np.bincount(
+            self._trigram_contexts,
+            trigram_factors * (self.trigrams.probabilities - trigram_fallbacks),
+            len(self.bigrams.tokens),
+        )
+        return TrigramModel(
+            self.unigrams * weights / unigram_total,
+            self.bigrams.scale(bigram_factors / bigram_totals[self._bigram_contexts]),
+            self.trigrams.scale(trigram_factors / trigram_totals[self._trigram_contexts]),
         )
 
     def prune(self, max_ngram_count: int) -> "TrigramModel":

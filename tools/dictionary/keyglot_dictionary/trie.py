@@ -39,6 +39,7 @@ def build_trie(costs_by_key: Mapping[str, int], symbols: Mapping[str, int]) -> T
             trie.subtree_sizes[node] = len(trie.symbols) - node
             trie.subtree_costs[node] = min(trie.subtree_costs[node], cost)
         previous_key = key
+    trie.subtree_costs[ROOT] = min(costs_by_key.values())
 
     largest_size = max(trie.subtree_sizes)
     if largest_size > _MAX_SUBTREE_SIZE:
