@@ -1,0 +1,66 @@
+import asyncio
+import logging
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from channels.db import database_sync_to_async
+from django.conf import settings
+
+from keyglot.accounts.models import User
+from keyglot.ai.outputs import parse_completion
+from keyglot.ai.prompts import build_prompt
+from keyglot.ai.provider import fetch_content
+from keyglot.ai.types import AiRequest, Completion, ModelError
+from keyglot.core.errors import ErrorCode
+from keyglot.core.rate_limits import enforce_rate_limit
+from keyglot.live.notifications import notify_account_changed
+from keyglot.usage.quotas import commit_request, release_request, reserve_request
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class AiResult:
+    request_id: UUID
+    completion: Completion
+    remaining: int
+    limits: dict[str, int]
+
+
+async def run_metered_request(user: User, request: AiRequest) -> AiResult:
+    """Holds no database connection while it waits: each step returns its own to the pool."""
+    request_id = uuid4()
+    deadline = compute_deadline()
+    try:
+        # Inside `try`: a cancellation can arrive after the reservation is written.
+        await database_sync_to_async(_admit_request)(request_id, user, request.feature)
+        completion = await complete_request(request, deadline)
+        quota = await database_sync_to_async(commit_request)(
+            reservation_id=request_id, user=user, feature=request.feature
+        )
+    except BaseException as error:
+        await database_sync_to_async(release_request)(request_id)
+        if isinstance(error, ModelError):
+            logger.warning("AI request %s (%s): %s", request_id, request.feature, error.reason)
+        raise
+    await notify_account_changed(user.pk)
+    return AiResult(request_id, completion, quota.get_remaining(request.feature), quota.limits)
+
+
+def compute_deadline() -> float:
+    """Returns the event loop time by which a request that starts now has to complete."""
+    return asyncio.get_running_loop().time() + settings.AI_DEADLINE_SECONDS
+
+
+async def complete_request(request: AiRequest, deadline: float) -> Completion:
+    try:
+        async with asyncio.timeout_at(deadline):
+            content = await fetch_content(build_prompt(request))
+    except TimeoutError:
+        raise ModelError("the deadline passed", ErrorCode.MODEL_TIMEOUT) from None
+    return parse_completion(request, content)
+
+
+def _admit_request(request_id: UUID, user: User, feature: str) -> None:
+    enforce_rate_limit("ai_account", user.pk)
+    reserve_request(reservation_id=request_id, user=user, feature=feature)
