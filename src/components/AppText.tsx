@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const SIZE_CLASSES = {
@@ -27,6 +28,9 @@ const TONE_CLASSES = {
   background: 'text-background',
 };
 
+/** Caps the system font scale below a provider. 0, the default, means no cap. */
+export const MaxFontScaleContext = createContext(0);
+
 export type TextTone = keyof typeof TONE_CLASSES;
 
 interface AppTextProps extends TextProps {
@@ -43,8 +47,10 @@ export function AppText({
   className = '',
   ...props
 }: AppTextProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />
