@@ -1,0 +1,197 @@
+import { compareCosts, type Candidate } from '../candidate';
+import { IMPOSSIBLE } from '../costs';
+import type { Dictionary } from '../dictionary/dictionary';
+import { NOT_FOUND } from '../dictionary/sorted-array';
+import { NO_SYMBOL, ROOT } from '../dictionary/trie';
+import { foldWord } from '../folding';
+import type { LanguageModel } from '../language-model';
+import { EDIT, RANKING, SEARCH, UNLISTED } from '../parameters';
+import type { KeyPoint } from '../types';
+import { BeamSearch } from './beam-search';
+import { findBestSplit } from './word-split';
+
+export interface TypedWord {
+  key: string;
+  /** One for each character of `key`. */
+  taps: readonly (KeyPoint | null)[];
+  /** True when its capitals suggest a name or an acronym. */
+  isNameLike: boolean;
+}
+
+/** The typed word taken at face value, in one language. */
+export interface Literal {
+  cost: number;
+  /** The dictionary's entry, or null for an unlisted word. */
+  entry: { text: string; frequencyCost: number; isOffensive: boolean } | null;
+  /** False when it has a digit, a symbol or a letter that the language lacks. */
+  isInAlphabet: boolean;
+}
+
+export interface Decoding {
+  literal: Literal;
+  /** Without the typed word. */
+  candidates: Candidate[];
+}
+
+interface ScoredWord {
+  word: number;
+  cost: number;
+  isComplete: boolean;
+}
+
+const MAX_COMPLETION_COUNT = 5;
+const MAX_COMPLETE_WORD_COUNT = 4;
+
+/** Turns keystrokes into one dictionary's likeliest words. */
+export class WordDecoder {
+  private readonly search: BeamSearch;
+
+  constructor(
+    readonly dictionary: Dictionary,
+    keyCenters: ReadonlyMap<string, KeyPoint>,
+  ) {
+    this.search = new BeamSearch(dictionary.trie, keyCenters);
+  }
+
+  /** `languageCost` is added to every cost in the result. */
+  decode(
+    typed: TypedWord,
+    model: LanguageModel,
+    languageCost: number,
+  ): Decoding {
+    const { dictionary, search } = this;
+    search.update(typed.key, typed.taps);
+    const typedWord = dictionary.trie.findWord(typed.key);
+    const selectBest = (words: ScoredWord[], count: number) =>
+      words
+        .filter(({ word }) => word !== typedWord)
+        .sort(compareCosts)
+        .slice(0, count)
+        .map(({ word, cost, isComplete }) =>
+          this.createCandidate([word], cost + languageCost, isComplete),
+        );
+    const candidates = [
+      ...selectBest(this.findCompleteWords(model), MAX_COMPLETE_WORD_COUNT),
+      ...selectBest(this.findCompletions(model), MAX_COMPLETION_COUNT),
+    ];
+    const split = findBestSplit(dictionary.trie, search, model, typed.key);
+    if (split) {
+      candidates.push(
+        this.createCandidate(split.words, split.cost + languageCost, true),
+      );
+    }
+    const literal = this.readLiteral(typed, typedWord, model);
+    return {
+      literal: { ...literal, cost: literal.cost + languageCost },
+      candidates,
+    };
+  }
+
+  /** Returns the cost of the last decoded keystrokes if they began `key`, one tap per letter. */
+  getPrefixCost(key: string): number {
+    const { observations } = this.search;
+    if (key.length < observations.length) {
+      return IMPOSSIBLE;
+    }
+    let cost = 0;
+    for (let index = 0; index < observations.length; index++) {
+      const { character, literalCost, symbolCosts } = observations[index];
+      const symbol = this.dictionary.trie.getSymbol(key[index]);
+      if (key[index] === character) {
+        cost += literalCost;
+      } else {
+        cost +=
+          symbol === NO_SYMBOL
+            ? literalCost + EDIT.substitution
+            : symbolCosts[symbol];
+      }
+    }
+    return cost;
+  }
+
+  private findCompleteWords(model: LanguageModel): ScoredWord[] {
+    const { beams } = this.search;
+    const { nodes, costs } = beams[beams.length - 1];
+    const words: ScoredWord[] = [];
+    for (let index = 0; beams.length > 1 && index < nodes.length; index++) {
+      const word = nodes[index];
+      if (this.dictionary.trie.isWord(word)) {
+        const cost = costs[index] + model.getCorrectionCost(word);
+        words.push({ word, cost, isComplete: true });
+      }
+    }
+    return words;
+  }
+
+  private findCompletions(model: LanguageModel): ScoredWord[] {
+    const { beams } = this.search;
+    const { nodes, costs } = beams[beams.length - 1];
+    // The prefixes closest to the keystrokes, whatever their frequency.
+    const prefixes = Array.from(nodes, (node, index) => ({
+      node,
+      cost: costs[index],
+    }))
+      .filter(({ node }) => (node === ROOT) === (beams.length === 1))
+      .sort(compareCosts)
+      .slice(0, SEARCH.completedPrefixCount);
+    const words = new Map<number, ScoredWord>();
+    for (const prefix of prefixes) {
+      for (const word of model.findCompletions(
+        prefix.node,
+        MAX_COMPLETION_COUNT,
+      )) {
+        if (!words.has(word)) {
+          const cost =
+            prefix.cost + RANKING.completion + model.getWordCost(word);
+          words.set(word, { word, cost, isComplete: false });
+        }
+      }
+    }
+    return [...words.values()];
+  }
+
+  private readLiteral(
+    { key, isNameLike }: TypedWord,
+    word: number,
+    model: LanguageModel,
+  ): Literal {
+    const { dictionary } = this;
+    const inputCost =
+      this.getPrefixCost(key) - (isNameLike ? UNLISTED.nameBonus : 0);
+    const unlistedCost = model.getUnlistedWordCost(key);
+    if (word === NOT_FOUND) {
+      return {
+        cost: inputCost + unlistedCost,
+        entry: null,
+        isInAlphabet: [...key].every(
+          character => dictionary.trie.getSymbol(character) !== NO_SYMBOL,
+        ),
+      };
+    }
+    return {
+      cost: inputCost + model.getCorrectionCost(word),
+      entry: {
+        text: dictionary.getDisplayText(word),
+        frequencyCost: dictionary.trie.getFrequencyCost(word),
+        isOffensive: dictionary.isOffensive(word),
+      },
+      isInAlphabet: true,
+    };
+  }
+
+  private createCandidate(
+    words: readonly number[],
+    cost: number,
+    isComplete: boolean,
+  ): Candidate {
+    const { dictionary } = this;
+    const text = words.map(word => dictionary.getDisplayText(word)).join(' ');
+    return {
+      key: foldWord(text, dictionary.language),
+      text,
+      cost,
+      isComplete,
+      isOffensive: words.some(word => dictionary.isOffensive(word)),
+    };
+  }
+}

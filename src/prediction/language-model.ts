@@ -1,0 +1,121 @@
+import type { SentenceContext } from './context';
+import { combineCosts, convertToCost } from './costs';
+import {
+  findFrequentWords,
+  findSuccessorWords,
+} from './dictionary/completions';
+import type { Dictionary } from './dictionary/dictionary';
+import { NOT_FOUND } from './dictionary/sorted-array';
+import { ROOT } from './dictionary/trie';
+import type { NgramContext } from './dictionary/trigram-model';
+import { foldWord } from './folding';
+import { RANKING, UNLISTED } from './parameters';
+
+const SENTENCE_START = ROOT;
+const WORD_BOUNDARY = 0;
+const EVEN_ODDS = convertToCost(0.5);
+const REPEATED_LETTERS = /(.)\1{2,}/g;
+
+/** One dictionary's word probabilities after one context. */
+export class LanguageModel {
+  private readonly previousWord: number;
+  private readonly ngrams: NgramContext;
+  /** After a comma the text continues the clause or starts one, equally often. */
+  private readonly clauseStart: NgramContext | null;
+
+  constructor(
+    private readonly dictionary: Dictionary,
+    { words, isAfterPause }: SentenceContext,
+  ) {
+    const { trie, language, wordModel } = dictionary;
+    const [second, first] = [
+      NOT_FOUND,
+      SENTENCE_START,
+      ...words.slice(-2).map(word => trie.findWord(foldWord(word, language))),
+    ].reverse();
+    this.previousWord = second;
+    this.ngrams = wordModel.findContext(first, second);
+    this.clauseStart = isAfterPause
+      ? wordModel.findContext(NOT_FOUND, SENTENCE_START)
+      : null;
+  }
+
+  getWordCost(word: number): number {
+    const { wordModel } = this.dictionary;
+    const cost = wordModel.getCost(this.ngrams, word);
+    return this.clauseStart
+      ? combineCosts(cost, wordModel.getCost(this.clauseStart, word)) +
+          EVEN_ODDS
+      : cost;
+  }
+
+  /**
+   * Returns a cost that trusts the context less, for the choice between
+   * spellings: a wrong correction harms more than a wrong completion.
+   */
+  getCorrectionCost(word: number): number {
+    const contextCost = this.getWordCost(word);
+    const frequencyCost = this.dictionary.trie.getFrequencyCost(word);
+    return (
+      contextCost +
+      Math.round(
+        ((frequencyCost - contextCost) * RANKING.frequencyPercent) / 100,
+      )
+    );
+  }
+
+  /** Returns the cost of `second` when `first` comes next. */
+  getFollowingWordCost(first: number, second: number): number {
+    const { wordModel } = this.dictionary;
+    return wordModel.getCost(
+      wordModel.findContext(this.previousWord, first),
+      second,
+    );
+  }
+
+  /** Returns the cost of a word that is not in the trie, from its spelling. */
+  getUnlistedWordCost(key: string): number {
+    const { dictionary } = this;
+    const { bigrams, trigrams } = this.ngrams;
+    const spellingCost = this.getSpellingCost(
+      key.replace(REPEATED_LETTERS, '$1'),
+    );
+    return (
+      bigrams.backoffCost +
+      trigrams.backoffCost +
+      dictionary.unlistedWordCost +
+      Math.round((spellingCost * UNLISTED.spellingPercent) / 100) -
+      (dictionary.isRareWord(key) ? UNLISTED.rareWordBonus : 0)
+    );
+  }
+
+  /** Returns words that extend `prefix`, with repeats; the likeliest `count` are among them. */
+  findCompletions(prefix: number, count: number): number[] {
+    const { trie } = this.dictionary;
+    return [
+      ...findSuccessorWords(trie, this.ngrams, prefix, count),
+      ...(this.clauseStart
+        ? findSuccessorWords(trie, this.clauseStart, prefix, count)
+        : []),
+      ...findFrequentWords(trie, prefix, count),
+    ];
+  }
+
+  private getSpellingCost(key: string): number {
+    const { trie, characterModel } = this.dictionary;
+    let cost = 0;
+    let first = NOT_FOUND;
+    let second = WORD_BOUNDARY;
+    for (let index = 0; index <= key.length; index++) {
+      const symbol =
+        index < key.length ? trie.getSymbol(key[index]) : WORD_BOUNDARY;
+      cost += characterModel.getCost(
+        characterModel.findContext(first, second),
+        symbol,
+      );
+      first = second;
+      second = symbol;
+    }
+    return cost;
+  }
+}

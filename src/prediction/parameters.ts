@@ -1,0 +1,73 @@
+/** Every tuned value of the engine. Costs are in the units of `costs.ts`. */
+
+/** Where taps land around the intended key: a Student's t distribution. */
+export const TOUCH = {
+  /** In key widths. */
+  scaleX: 0.28,
+  /** In row heights. */
+  scaleY: 0.2,
+  /** People aim slightly below the centre of a key. */
+  offsetY: 0.04,
+  degreesOfFreedom: 10,
+};
+
+/** The cost of each kind of typing and spelling error. */
+export const EDIT = {
+  substitution: 1000,
+  similarSubstitution: 650,
+  missedAccent: 100,
+  insertion: 950,
+  vowelInsertion: 800,
+  repeatedInsertion: 600,
+  omission: 700,
+  vowelOmission: 600,
+  repeatedOmission: 400,
+  apostropheOmission: 200,
+  firstLetterSurcharge: 100,
+  transposition: 650,
+  missedSpace: 650,
+  mistypedSpace: 800,
+};
+
+export const SEARCH = {
+  /** The most hypotheses kept after each tap. */
+  beamSize: 48,
+  /** Hypotheses that cost this much more than the best one are dropped. */
+  beamWidth: 1200,
+  /** How many of the best hypotheses are completed to longer words. */
+  completedPrefixCount: 2,
+};
+
+export const RANKING = {
+  /** Percentage of a word's cost that comes from its context-free frequency. */
+  frequencyPercent: 20,
+  /** Added to a word of which only a prefix has been typed. */
+  completion: 300,
+  /** Added to the words of the second language until the context suggests it. */
+  secondaryLanguage: 200,
+  /** The most that the context can favour one language. */
+  maxLanguageEvidence: 500,
+};
+
+/** The cost of keeping a word that the dictionary does not suggest. */
+export const UNLISTED = {
+  /** Percentage of the character model's cost that counts. */
+  spellingPercent: 80,
+  /** Subtracted for a word in the rare-word filter. */
+  rareWordBonus: 500,
+  /** Subtracted for capitals that the position in the sentence does not explain. */
+  nameBonus: 600,
+};
+
+/** How much more likely than the typed word a correction must be. */
+export const CORRECTION_MARGIN = {
+  listedWord: 200,
+  unlistedWord: 0,
+};
+
+export const PERSONAL = {
+  /** The probability of a learned word, multiplied by the square root of its count. */
+  wordProbability: 0.0002,
+  /** The weight of all unseen words against the counted pairs after one word. */
+  unseenPairCount: 6,
+};

@@ -1,0 +1,190 @@
+import type { LanguageCode } from '../api/types';
+import { compareCosts, mergeCandidates, type Candidate } from './candidate';
+import { parseContext, type SentenceContext } from './context';
+import { selectCorrection } from './correction';
+import { IMPOSSIBLE } from './costs';
+import { WordDecoder, type Decoding } from './decoder/word-decoder';
+import type { Dictionary } from './dictionary/dictionary';
+import { NOT_FOUND } from './dictionary/sorted-array';
+import { foldWord } from './folding';
+import { getLanguageCosts } from './language-choice';
+import { LanguageModel } from './language-model';
+import { applyLetterCase, getLetterCase } from './letter-case';
+import { findPersonalCandidates } from './personal-model';
+import type {
+  KeyPoint,
+  Prediction,
+  PredictionInput,
+  VocabularyReader,
+} from './types';
+
+/** Everything that depends only on the text before the word. */
+interface ContextState {
+  text: string;
+  sentence: SentenceContext;
+  models: LanguageModel[];
+  languageCosts: number[];
+}
+
+const MAX_CANDIDATE_COUNT = 5;
+const MAX_WORD_LENGTH = 40;
+
+/**
+ * Word boundaries are not typed in these languages or, in Korean, do not match
+ * the dictionary's, which lists stems and particles separately.
+ */
+const UNCORRECTED_LANGUAGES: readonly LanguageCode[] = ['ja', 'ko', 'th', 'zh'];
+
+/** Predicts for one set of active languages on one layout. */
+export class PredictionSession {
+  private readonly decoders: readonly WordDecoder[];
+  private readonly canCorrect: boolean;
+  private context: ContextState | null = null;
+
+  constructor(
+    private readonly language: LanguageCode,
+    private readonly dictionaries: readonly Dictionary[],
+    keyCenters: ReadonlyMap<string, KeyPoint>,
+    private readonly vocabulary: VocabularyReader,
+    hasAllDictionaries: boolean,
+  ) {
+    this.decoders = dictionaries.map(
+      dictionary => new WordDecoder(dictionary, keyCenters),
+    );
+    // Without its dictionary, a language's words would all look like errors.
+    this.canCorrect =
+      hasAllDictionaries && !UNCORRECTED_LANGUAGES.includes(language);
+  }
+
+  predict(input: PredictionInput): Prediction {
+    const { typed } = input;
+    if (typed.length > MAX_WORD_LENGTH) {
+      return { candidates: [], correction: null };
+    }
+    const key = foldWord(typed, this.language);
+    const context = this.getContextState(input.context);
+    const decodings = this.decode(input, context).map(decoding => ({
+      ...decoding,
+      candidates: decoding.candidates.filter(
+        ({ text }) => !this.isForgotten(text),
+      ),
+    }));
+    const personal = this.findPersonalCandidates(typed, key, context.sentence);
+    const ranked = mergeCandidates([
+      ...decodings.flatMap(({ candidates }) => candidates),
+      ...personal,
+    ])
+      .filter(({ isOffensive }) => !isOffensive)
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map(({ text }) => this.applyPersonalCase(text));
+
+    const letterCase = getLetterCase(typed);
+    const applyTypedCase = (text: string) =>
+      applyLetterCase(text, letterCase, this.language);
+    const chosen = this.findCorrection(typed, key, decodings, personal);
+    const correction = chosen === null ? typed : applyTypedCase(chosen);
+    const candidates = new Set([correction, ...ranked.map(applyTypedCase)]);
+    candidates.delete(typed);
+    return {
+      candidates: [...candidates],
+      correction: correction === typed ? null : correction,
+    };
+  }
+
+  private getContextState(text: string): ContextState {
+    if (this.context?.text !== text) {
+      const sentence = parseContext(text);
+      this.context = {
+        text,
+        sentence,
+        models: this.dictionaries.map(
+          dictionary => new LanguageModel(dictionary, sentence),
+        ),
+        languageCosts: getLanguageCosts(this.dictionaries, sentence),
+      };
+    }
+    return this.context;
+  }
+
+  private decode(
+    { typed, taps }: PredictionInput,
+    { sentence, models, languageCosts }: ContextState,
+  ): Decoding[] {
+    const letterCase = getLetterCase(typed);
+    const isNameLike =
+      letterCase !== 'lower' &&
+      (letterCase !== 'capitalized' || sentence.words.length > 0);
+    const key = foldWord(typed, this.language);
+    // Folding changes the length of Hangul, whose taps then match no character.
+    const typedWord = {
+      key,
+      taps: key.length === typed.length ? taps : [],
+      isNameLike,
+    };
+    return this.decoders.map((decoder, index) =>
+      decoder.decode(typedWord, models[index], languageCosts[index]),
+    );
+  }
+
+  private findPersonalCandidates(
+    typed: string,
+    typedKey: string,
+    { words }: SentenceContext,
+  ): Candidate[] {
+    const [decoder] = this.decoders;
+    return findPersonalCandidates(this.vocabulary, {
+      language: this.language,
+      previousWord: words[words.length - 1],
+      typed,
+      getPrefixCost: key =>
+        decoder?.getPrefixCost(key) ??
+        (key.startsWith(typedKey) ? 0 : IMPOSSIBLE),
+    }).filter(({ key }) => !this.isOffensive(key));
+  }
+
+  /** Returns the replacement in its usual case, which may differ from `typed` in case alone. */
+  private findCorrection(
+    typed: string,
+    key: string,
+    decodings: readonly Decoding[],
+    personal: readonly Candidate[],
+  ): string | null {
+    const learned = this.vocabulary.findWord(typed);
+    if (!this.canCorrect || key === '' || learned?.term === typed) {
+      return null;
+    }
+    const correction = learned
+      ? null
+      : selectCorrection(key, decodings, personal);
+    if (correction) {
+      return this.applyPersonalCase(correction.text);
+    }
+    const [{ entry }] = decodings
+      .map(({ literal }) => literal)
+      .sort(compareCosts);
+    const needsCapitals =
+      entry &&
+      !entry.isOffensive &&
+      entry.text !== key &&
+      getLetterCase(typed) !== 'mixed' &&
+      !this.isForgotten(entry.text);
+    return needsCapitals ? entry.text : null;
+  }
+
+  /** Prefers the capitals that the user gives a word, such as a name. */
+  private applyPersonalCase(text: string): string {
+    const term = this.vocabulary.findWord(text)?.term;
+    return term && getLetterCase(term) !== 'lower' ? term : text;
+  }
+
+  private isForgotten(text: string): boolean {
+    return text.split(' ').some(word => this.vocabulary.isForgotten(word));
+  }
+
+  private isOffensive(key: string): boolean {
+    return this.dictionaries.some(dictionary => {
+      const word = dictionary.trie.findWord(key);
+      return word !== NOT_FOUND && dictionary.isOffensive(word);
+    });
+  }
+}
