@@ -1,25 +1,28 @@
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../services/services';
-import type { Clipboard, CopiedText, HistoryState } from './types';
+import { createClipboardKey } from './clipboard-key';
+import { watchCopiedText } from './copied-text';
+import { createHistory } from './history';
+import { watchSystemClip } from './system-clip';
+import type { Clipboard, ObservedClip } from './types';
 
-export function createClipboard(_services: Services): Clipboard {
-  const skip = async () => {};
+export function createClipboard(services: Services): Clipboard {
+  const key = createClipboardKey(services);
+  const systemClip = watchSystemClip(services);
+  const pasteOffer = createStore<ObservedClip | null>(() => null);
+  const dismissPasteOffer = () => pasteOffer.setState(null, true);
+  systemClip.subscribe(clip => pasteOffer.setState(clip, true));
+
   return {
-    copiedText: createStore<CopiedText | null>(() => null),
-    history: {
-      state: createStore<HistoryState>(() => ({
-        status: 'loading',
-        pinned: [],
-        recent: [],
-      })),
-      load: skip,
-      setPinned: skip,
-      addPinnedText: skip,
-      editPinnedText: skip,
-      movePinned: skip,
-      deleteEntry: skip,
-      clearRecent: skip,
-      deleteAll: skip,
-    },
+    systemClip,
+    copiedText: watchCopiedText(systemClip, key, services.cipher),
+    history: createHistory({
+      services,
+      key,
+      systemClip,
+      onDelete: dismissPasteOffer,
+    }),
+    pasteOffer,
+    dismissPasteOffer,
   };
 }

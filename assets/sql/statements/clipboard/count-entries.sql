@@ -1,0 +1,1 @@
+SELECT COUNT(*) AS entryCount FROM clipboard_entry

@@ -1,0 +1,1 @@
+DELETE FROM clipboard_entry

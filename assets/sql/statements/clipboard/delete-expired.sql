@@ -1,0 +1,1 @@
+DELETE FROM clipboard_entry WHERE pin_order IS NULL AND created_at < ?

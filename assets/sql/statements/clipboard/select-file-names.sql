@@ -1,0 +1,1 @@
+SELECT file_name AS fileName FROM clipboard_entry WHERE file_name IS NOT NULL

@@ -1,0 +1,1 @@
+SELECT copied_at AS copiedAt FROM clipboard_handled_clip

@@ -1,0 +1,13 @@
+export type TaskQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time in call order. A rejection reaches only that task's caller. */
+export function createTaskQueue(): TaskQueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = tail.then(task);
+    tail = result.catch(() => {});
+    return result;
+  };
+}
