@@ -77,13 +77,7 @@ const RULE_DIRECTORIES = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: [
-    'build/',
-    'server/',
-    'src/api/generated/',
-    '.venv/',
-    'android/',
-  ],
+  ignorePatterns: ['build/', 'server/', 'generated/', '.venv/', 'android/'],
   overrides: [
     {
       files: ['App.tsx', 'src/**/*.ts', 'src/**/*.tsx'],

@@ -66,7 +66,8 @@ export function createDatabase({
     },
     async execute(statements) {
       checkAvailable();
-      database.exec('BEGIN');
+      // `export` reopens the connection, which resets its pragmas.
+      database.exec('PRAGMA secure_delete = ON; BEGIN');
       try {
         statements.forEach(runStatement);
         database.exec('COMMIT');

@@ -1,0 +1,77 @@
+import tailwindcss from 'tailwindcss';
+import { defineConfig, type Connect, type ProxyOptions } from 'vite';
+import { readFault } from './http-fake/faults';
+import { getLoopbackUrl, readPorts } from './stack/ports';
+
+// React Native libraries publish their browser builds under these extensions, with JSX in `.js`.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+const moduleTypes = { '.js': 'jsx' } as const;
+const ports = readPorts();
+
+function proxyTo(port: number, prefix: string): ProxyOptions {
+  return {
+    target: getLoopbackUrl(port),
+    ws: true,
+    rewrite: path => path.replace(prefix, ''),
+  };
+}
+
+const routeAiFaults: Connect.NextHandleFunction = (
+  request,
+  _response,
+  next,
+) => {
+  if (readFault(request.headers.cookie)) {
+    request.url = request.url?.replace(
+      /^\/api(\/ai|\/auth\/refresh)$/,
+      '/fault$1',
+    );
+  }
+  next();
+};
+
+const addFaultRouting = (server: { middlewares: Connect.Server }) => {
+  server.middlewares.use(routeAiFaults);
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  clearScreen: false,
+  server: {
+    host: '127.0.0.1',
+    port: ports.preview,
+    strictPort: true,
+    proxy: {
+      '/api': proxyTo(ports.api, '/api'),
+      '/fault': proxyTo(ports.httpFake, '/fault'),
+      '/mail': proxyTo(ports.mailWeb, '/mail'),
+    },
+  },
+  preview: { port: ports.preview },
+  plugins: [
+    {
+      name: 'route-ai-faults',
+      configureServer: addFaultRouting,
+      configurePreviewServer: addFaultRouting,
+    },
+  ],
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  define: { global: 'globalThis' },
+  oxc: { jsx: { importSource: 'nativewind' } },
+  css: { postcss: { plugins: [tailwindcss()] } },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes },
+  },
+});

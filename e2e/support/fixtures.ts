@@ -1,0 +1,21 @@
+import { test as base, expect } from '@playwright/test';
+import { KeyboardDriver } from './keyboard-driver';
+import { PhoneDriver } from './phone-driver';
+
+export { expect };
+
+/** Each test gets a newly installed app with the chat in front. An uncaught error fails it. */
+export const test = base.extend<{
+  phone: PhoneDriver;
+  keyboard: KeyboardDriver;
+}>({
+  phone: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    const phone = new PhoneDriver(page, process.env.E2E_PREVIEW_URL!);
+    await phone.start();
+    await use(phone);
+    expect(uncaughtErrors).toEqual([]);
+  },
+  keyboard: ({ page }, use) => use(new KeyboardDriver(page)),
+});
