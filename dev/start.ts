@@ -38,8 +38,7 @@ async function runDevelopmentStack(): Promise<number> {
     modelUrl: process.env.AI_BASE_URL || undefined,
     appCommands: {
       metro: `react-native start --host 127.0.0.1 --port ${METRO_PORT} --no-interactive`,
-      preview:
-        'vite --config dev/vite.config.mts --configLoader runner --logLevel warn',
+      preview: 'vite --config dev/vite.config.mts --logLevel warn',
     },
     output: process.stdout,
   });

@@ -1,7 +1,6 @@
 import tailwindcss from 'tailwindcss';
 import { defineConfig, type Connect, type ProxyOptions } from 'vite';
-import { readFault } from './http-fake/faults';
-import { getLoopbackUrl, readPorts } from './stack/ports';
+import type { Ports } from './stack/ports';
 
 // React Native libraries publish their browser builds under these extensions, with JSX in `.js`.
 const extensions = [
@@ -15,22 +14,24 @@ const extensions = [
   '.json',
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
-const ports = readPorts();
+// Set by the launcher in `stack/stack.ts`.
+const ports: Ports = JSON.parse(process.env.KEYGLOT_PORTS!);
 
 function proxyTo(port: number, prefix: string): ProxyOptions {
   return {
-    target: getLoopbackUrl(port),
+    target: `http://127.0.0.1:${port}`,
     ws: true,
     rewrite: path => path.replace(prefix, ''),
   };
 }
 
+/** While the fault cookie has a value, the HTTP fake answers AI and refresh requests. */
 const routeAiFaults: Connect.NextHandleFunction = (
   request,
   _response,
   next,
 ) => {
-  if (readFault(request.headers.cookie)) {
+  if (/keyglot-fault=[^;]/.test(request.headers.cookie ?? '')) {
     request.url = request.url?.replace(
       /^\/api(\/ai|\/auth\/refresh)$/,
       '/fault$1',

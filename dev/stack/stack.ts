@@ -1,7 +1,7 @@
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import type { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getLoopbackUrl, type Ports, PORTS_VARIABLE } from './ports';
+import { getLoopbackUrl, type Ports } from './ports';
 import { getServerEnvironment } from './python';
 import { StartupError } from './startup-error';
 
@@ -28,7 +28,7 @@ function listCommands({
     ...getServerEnvironment(databaseUrl),
     AI_BASE_URL: modelUrl ?? `${getLoopbackUrl(ports.httpFake)}/v1`,
     EMAIL_PORT: ports.smtp,
-    [PORTS_VARIABLE]: JSON.stringify(ports),
+    KEYGLOT_PORTS: JSON.stringify(ports),
   };
   const commands = {
     api: `uv run --directory server python manage.py serve --port ${ports.api}`,

@@ -20,7 +20,7 @@ function getTestDatabaseUrl(): string {
 export default async function startTestStack() {
   const databaseUrl = getTestDatabaseUrl();
   const logPath = path.join(OUTPUT_DIRECTORY, 'stack.log');
-  const viteOptions = `--config dev/vite.config.mts --configLoader runner --logLevel error --outDir "${OUTPUT_DIRECTORY}/preview"`;
+  const viteOptions = `--config dev/vite.config.mts --logLevel error --outDir "${OUTPUT_DIRECTORY}/preview"`;
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   manageDatabase('create', databaseUrl);
   try {
