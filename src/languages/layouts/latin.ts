@@ -1,3 +1,4 @@
+import { telexComposer } from '../composers/telex';
 import type { LayoutDefinition } from './layout-definition';
 
 const QWERTY = ['q w e r t y u i o p', 'a s d f g h j k l', 'z x c v b n m'];
@@ -170,4 +171,9 @@ export const LATIN_LAYOUTS = {
     ['q w e r t y u ı o p ğ ü', 'a s d f g h j k l ş i', 'z x c v b n m ö ç'],
     { a: 'â', g: 'ğ', i: 'î', s: 'ş', u: 'û' },
   ),
+  vi: {
+    rows: QWERTY,
+    alternates: { a: 'â ă', d: 'đ', e: 'ê', o: 'ô ơ', u: 'ư' },
+    composer: telexComposer,
+  },
 } satisfies Record<string, LayoutDefinition>;
