@@ -49,6 +49,8 @@ export interface WordCount {
   /** In the user's own letter case. */
   term: string;
   count: number;
+  /** False when no case prevails, as for a word that only ever started a sentence. */
+  hasKnownCase?: boolean;
 }
 
 /** What the predictor reads on every key. Lookups are synchronous and ignore letter case. */
@@ -68,6 +70,8 @@ export interface WordUse {
   /** Null at the start of a sentence. */
   previousWord: string | null;
   source: WordSource;
+  /** The typing language, for its casing rules. English rules apply without it. */
+  language?: LanguageCode;
 }
 
 /** The user's own words, shared by the keyboard and the companion. */

@@ -1,0 +1,1 @@
+DELETE FROM ngram_stats

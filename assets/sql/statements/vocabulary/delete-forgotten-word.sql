@@ -1,0 +1,1 @@
+DELETE FROM forgotten_words WHERE word_hash = ?

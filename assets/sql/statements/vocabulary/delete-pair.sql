@@ -1,0 +1,1 @@
+DELETE FROM ngram_stats WHERE previous_key = ? AND next_key = ?

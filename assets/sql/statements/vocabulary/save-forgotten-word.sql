@@ -1,0 +1,1 @@
+INSERT OR IGNORE INTO forgotten_words (word_hash) VALUES (?)

@@ -1,0 +1,2 @@
+INSERT OR REPLACE INTO learned_words (word_key, term, case_votes, count, last_used, source)
+VALUES (?, ?, ?, ?, ?, ?)
