@@ -6,7 +6,7 @@ import { getLetterLayout } from './letter-layouts';
 
 const TYPING_LANGUAGES = LANGUAGE_CODES.filter(isTypingLanguage);
 
-/** CLDR writes a set as `[a b {ch} 가-힣]`, with `\uXXXX` for invisible characters. */
+/** CLDR writes a set as `[aà b {ch} 가-힣]`, with `\uXXXX` for invisible characters. */
 function readExemplarLetters(code) {
   const path = require.resolve(`cldr-misc-full/main/${code}/characters.json`);
   const { exemplarCharacters } = JSON.parse(readFileSync(path, 'utf8')).main[
@@ -23,9 +23,7 @@ function readExemplarLetters(code) {
         (__, offset) => String.fromCharCode(first.charCodeAt(0) + offset),
       ).join(' '),
     )
-    .replace(/\{([^}]*)\}/g, ' $1 ')
-    .split(' ')
-    .filter(Boolean)
+    .match(/(?<=\{)[^}]+|[^ {}]/gu)
     .map(letter => toLowerCase(letter, code).normalize('NFC'));
 }
 
@@ -45,15 +43,16 @@ function listTypableTexts(layout) {
   return new Set([...inputs, ...composedTexts.join('')]);
 }
 
+/** A letter takes one key or a sequence of keys: one for each jamo or each part of a digraph. */
 function canTypeLetter(letter, layout, typableTexts) {
-  const composedText = [...disassemble(letter)].reduce(
-    (word, jamo) => layout.composer?.appendInput(word, jamo) ?? word + jamo,
-    '',
-  );
-  return (
-    typableTexts.has(letter) ||
-    (composedText === letter &&
-      [...disassemble(letter)].every(part => typableTexts.has(part)))
+  const isTypedBy = inputs =>
+    inputs.every(input => typableTexts.has(input)) &&
+    inputs.reduce(
+      (word, input) =>
+        layout.composer?.appendInput(word, input) ?? word + input,
+    ) === letter;
+  return [[letter], [...disassemble(letter)], letter.match(/.\p{M}*/gu)].some(
+    isTypedBy,
   );
 }
 
