@@ -1,3 +1,101 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Spinner } from '../../../components/Spinner';
+import { t } from '../../../i18n';
+import { useKeyboard } from '../../keyboard-context';
+import { BottomRow } from '../picker/BottomRow';
+import { UnsavedClipBanner } from './Banners';
+import { ClipList } from './ClipList';
+import { EntryActions } from './EntryActions';
+import type { EntryItem } from './panel-rows';
+import { PanelMessage } from './PanelMessage';
+
+interface HistoryFailureProps {
+  isKeyLost: boolean;
+  onAction: () => void;
+}
+
+function HistoryFailure({ isKeyLost, onAction }: HistoryFailureProps) {
+  const reason = isKeyLost ? 'keyLost' : 'locked';
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      contentContainerClassName="grow px-2"
+    >
+      <UnsavedClipBanner />
+      <PanelMessage
+        glyph={isKeyLost ? KeyRound : Lock}
+        title={t(`clipboard.${reason}.title`)}
+        body={t(`clipboard.${reason}.body`)}
+      >
+        <Button
+          size="chip"
+          label={t(isKeyLost ? 'clipboard.keyLost.action' : 'common.retry')}
+          onPress={onAction}
+        />
+      </PanelMessage>
+    </ScrollView>
+  );
+}
+
 export function ClipboardPanel() {
-  return null;
+  const { core, showNotice } = useKeyboard();
+  const { history } = core.clipboard;
+  const { status, pinned, recent } = useStore(history.state);
+  const [selectedItem, setSelectedItem] = useState<EntryItem | null>(null);
+
+  useEffect(() => {
+    history.load();
+  }, [history]);
+
+  const showSaveError = () =>
+    showNotice({ message: t('clipboard.saveFailed') });
+
+  return (
+    <View testID="clipboard-panel" className="flex-1">
+      <View className="flex-1 justify-center">
+        {status === 'loading' && <Spinner />}
+        {status === 'ready' && (
+          <ClipList
+            pinned={pinned}
+            recent={recent}
+            onOpenActions={setSelectedItem}
+          />
+        )}
+        {status === 'unavailable' && (
+          <HistoryFailure isKeyLost={false} onAction={history.load} />
+        )}
+        {status === 'keyLost' && (
+          <HistoryFailure
+            isKeyLost
+            onAction={() => history.deleteAll().catch(showSaveError)}
+          />
+        )}
+      </View>
+      <BottomRow>
+        <Icon glyph={Lock} size={14} tone="mutedText" />
+        <AppText
+          size="caption"
+          tone="mutedText"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {t('clipboard.encrypted')}
+        </AppText>
+      </BottomRow>
+      {selectedItem && (
+        <EntryActions
+          item={selectedItem}
+          onClose={() => setSelectedItem(null)}
+          onError={showSaveError}
+        />
+      )}
+    </View>
+  );
 }

@@ -1,0 +1,72 @@
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useCore } from '../../../core/CoreProvider';
+import { t } from '../../../i18n';
+import { PanelOverlay } from '../picker/PanelOverlay';
+import { describeEntry } from './ClipTile';
+import { type EntryItem, getEntryImage } from './panel-rows';
+import { Thumbnail } from './Thumbnail';
+
+interface EntryActionsProps {
+  item: EntryItem;
+  onClose: () => void;
+  onError: () => void;
+}
+
+/** What a long press on an entry opens: a larger preview, Pin and Delete. */
+export function EntryActions({ item, onClose, onError }: EntryActionsProps) {
+  const { history } = useCore().clipboard;
+  const { entry, isPinned } = item;
+  const image = getEntryImage(entry);
+
+  function finishChange(change: Promise<void>): void {
+    onClose();
+    change.catch(onError);
+  }
+
+  return (
+    <PanelOverlay label={t('clipboard.actions')} onClose={onClose}>
+      <View className="shrink gap-3 p-3">
+        {image ? (
+          <View className="h-32 shrink">
+            <Thumbnail source={image} resizeMode="contain" />
+          </View>
+        ) : (
+          <AppText numberOfLines={4} className="shrink select-none px-1">
+            {describeEntry(entry)}
+          </AppText>
+        )}
+        <View className="flex-row flex-wrap justify-end gap-2">
+          <Button
+            variant="link"
+            size="chip"
+            label={t('common.cancel')}
+            onPress={onClose}
+            className="mr-auto"
+          />
+          <Button
+            variant="secondary"
+            size="chip"
+            glyph={Trash}
+            label={t('common.delete')}
+            onPress={() => finishChange(history.deleteEntry(entry.id))}
+          />
+          {entry.kind !== 'damaged' && (
+            <Button
+              size="chip"
+              glyph={isPinned ? PinOff : Pin}
+              label={t(isPinned ? 'clipboard.unpin' : 'clipboard.pin')}
+              onPress={() =>
+                finishChange(history.setPinned(entry.id, !isPinned))
+              }
+            />
+          )}
+        </View>
+      </View>
+    </PanelOverlay>
+  );
+}

@@ -1,0 +1,104 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
+import { type EmojiLibrary, getVariant } from '../../../emoji/emoji-library';
+import { t } from '../../../i18n';
+import { useKeyboardMetrics } from '../../metrics';
+import { SectionTitle } from '../picker/SectionTitle';
+import { CategoryTabs } from './CategoryTabs';
+import { EmojiCell, type EmojiHandlers } from './EmojiCell';
+import { buildGridRows, CELL_SIZE, type GridRow } from './grid-rows';
+
+/** The sum of the left and right padding, in dp. */
+const GRID_PADDING = 16;
+const MIN_COLUMN_COUNT = 6;
+
+interface EmojiGridProps extends EmojiHandlers {
+  library: EmojiLibrary;
+}
+
+export function EmojiGrid({
+  library,
+  onSelect,
+  onOpenSkinTones,
+}: EmojiGridProps) {
+  const gridWidth = useKeyboardMetrics().width - GRID_PADDING;
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.round(gridWidth / CELL_SIZE),
+  );
+  const cellWidth = gridWidth / columnCount;
+  const variants = useStore(library.usage, usage => usage.variants);
+  // Read once, so that no emoji moves under the finger while the grid is open.
+  const [recent] = useState(library.listRecent);
+  const rows = useMemo(
+    () => buildGridRows(recent, library.emojis, columnCount),
+    [recent, library, columnCount],
+  );
+  const titleRows = useMemo(
+    () => rows.filter(row => row.emojis === null),
+    [rows],
+  );
+  const [activeSectionId, setActiveSectionId] = useState(rows[0]?.sectionId);
+  const list = useRef<FlatList<GridRow>>(null);
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: GridRow }) =>
+      row.emojis === null ? (
+        <SectionTitle title={t(`emoji.category.${row.sectionId}`)} />
+      ) : (
+        <View className="flex-row">
+          {row.emojis.map(emoji => (
+            <EmojiCell
+              key={emoji.text}
+              emoji={emoji}
+              variant={getVariant(emoji, variants)}
+              width={cellWidth}
+              onSelect={onSelect}
+              onOpenSkinTones={onOpenSkinTones}
+            />
+          ))}
+        </View>
+      ),
+    [variants, cellWidth, onSelect, onOpenSkinTones],
+  );
+
+  function updateActiveSection(scrollOffset: number): void {
+    const passedRows = titleRows.filter(
+      row => row.offset <= scrollOffset + CELL_SIZE / 2,
+    );
+    setActiveSectionId((passedRows.at(-1) ?? rows[0]).sectionId);
+  }
+
+  return (
+    <View className="flex-1">
+      <CategoryTabs
+        titleRows={titleRows}
+        activeSectionId={activeSectionId}
+        onSelect={({ offset }) =>
+          list.current?.scrollToOffset({ offset, animated: false })
+        }
+      />
+      <FlatList
+        ref={list}
+        testID="emoji-grid"
+        data={rows}
+        renderItem={renderRow}
+        getItemLayout={(_rows, index) => ({
+          index,
+          offset: rows[index].offset,
+          length: rows[index].length,
+        })}
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        onScroll={({ nativeEvent }) =>
+          updateActiveSection(nativeEvent.contentOffset.y)
+        }
+        scrollEventThrottle={50}
+        keyboardShouldPersistTaps="always"
+        contentContainerClassName="px-2"
+      />
+    </View>
+  );
+}
