@@ -1,3 +1,69 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { t } from '../../i18n';
+import { isRightToLeft } from '../../languages/scripts';
+import { useKeyboard } from '../keyboard-context';
+import { useKeyboardMetrics } from '../metrics';
+import { SuggestionButton } from './SuggestionButton';
+
+/** The rank shown in each slot, in reading order: the best is in the middle. */
+const SLOT_RANKS = [1, 0, 2];
+
+function PasswordNote() {
+  return (
+    <View className="flex-row items-center justify-center gap-1.5 px-3">
+      <Icon glyph={Lock} size={14} tone="mutedText" />
+      <AppText size="caption" tone="mutedText" numberOfLines={1} className="shrink">
+        {t('suggestions.passwordNote')}
+      </AppText>
+    </View>
+  );
+}
+
 export function SuggestionStrip() {
-  return null;
+  const { editor } = useKeyboard();
+  const { stripHeight } = useKeyboardMetrics();
+  const suggestions = useStore(editor.suggestions);
+  const { language, traits } = useStore(editor.input);
+  if (traits.isPassword) {
+    return <PasswordNote />;
+  }
+
+  const words = suggestions.filter(({ kind }) => kind !== 'emoji');
+  const emoji = suggestions.find(({ kind }) => kind === 'emoji');
+  const dividerClass = `h-5 w-px bg-border ${
+    suggestions.length > 0 ? 'opacity-100' : 'opacity-0'
+  }`;
+  return (
+    <View
+      testID="suggestion-strip"
+      className={`items-center px-1 ${
+        isRightToLeft(language) ? 'flex-row-reverse' : 'flex-row'
+      }`}
+      style={{ height: stripHeight }}
+    >
+      {SLOT_RANKS.map((rank, index) => (
+        <Fragment key={rank}>
+          {index > 0 && <View className={dividerClass} />}
+          <View className="h-full flex-1">
+            {words[rank] && (
+              <SuggestionButton suggestion={words[rank]} isBest={rank === 0} />
+            )}
+          </View>
+        </Fragment>
+      ))}
+      {emoji && (
+        <>
+          <View className={dividerClass} />
+          <View className="h-full w-12">
+            <SuggestionButton suggestion={emoji} isBest={false} />
+          </View>
+        </>
+      )}
+    </View>
+  );
 }

@@ -1,0 +1,70 @@
+const WORD_CHARACTER = /[\p{L}\p{M}\p{N}'’·׳״\u200c\u200d]/u;
+const LETTER = /\p{L}/u;
+const DIGIT = /\p{N}/u;
+const WHITESPACE = /\s/;
+const APOSTROPHES = "'’";
+const OPENING_PUNCTUATION = /^[¿¡([{"'“‘„«‹]*$/;
+
+/** The length of the longest suffix of `text` whose units all pass `isIncluded`. */
+function measureSuffix(
+  text: string,
+  isIncluded: (unit: string) => boolean,
+): number {
+  let start = text.length;
+  while (start > 0 && isIncluded(text[start - 1])) {
+    start -= 1;
+  }
+  return text.length - start;
+}
+
+function isWordUnit(unit: string): boolean {
+  // The emoji variation selector is a mark.
+  return unit !== '\ufe0f' && WORD_CHARACTER.test(unit);
+}
+
+export function dropSuffix(text: string, length: number): string {
+  return text.slice(0, Math.max(0, text.length - length));
+}
+
+export function startsWithWordCharacter(text: string): boolean {
+  return text !== '' && isWordUnit(text[0]);
+}
+
+/** The word that `text` ends with, without an opening quotation mark. */
+export function getTrailingWord(text: string): string {
+  let start = text.length - measureSuffix(text, isWordUnit);
+  while (start < text.length && APOSTROPHES.includes(text[start])) {
+    start += 1;
+  }
+  return text.slice(start);
+}
+
+/** The text after the last whitespace. */
+export function getTrailingToken(text: string): string {
+  const length = measureSuffix(text, unit => !WHITESPACE.test(unit));
+  return text.slice(text.length - length);
+}
+
+/** True when a word typed after `text` starts a token, so it is no part of an address or a tag. */
+export function isAtTokenStart(text: string): boolean {
+  return OPENING_PUNCTUATION.test(getTrailingToken(text));
+}
+
+/** False for numbers, codes such as `7pm`, and a word with a closing quotation mark. */
+export function isPlainWord(word: string): boolean {
+  return (
+    LETTER.test(word) &&
+    !DIGIT.test(word) &&
+    !APOSTROPHES.includes(word.slice(-1))
+  );
+}
+
+/** The last `wordCount` tokens of `text`, each with the whitespace after it. */
+export function getTrailingTokens(text: string, wordCount: number): string {
+  let head = text;
+  for (let index = 0; index < wordCount && head !== ''; index += 1) {
+    head = head.trimEnd();
+    head = dropSuffix(head, getTrailingToken(head).length);
+  }
+  return text.slice(head.length);
+}

@@ -1,0 +1,137 @@
+import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
+import ArrowBigUpDash from 'lucide-react-native/icons/arrow-big-up-dash';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Check from 'lucide-react-native/icons/check';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import Delete from 'lucide-react-native/icons/delete';
+import Globe from 'lucide-react-native/icons/globe';
+import Search from 'lucide-react-native/icons/search';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Space from 'lucide-react-native/icons/space';
+import { View } from 'react-native';
+import { type Glyph, Icon } from '../../components/Icon';
+import type { EnterAction } from '../../editor/field-traits';
+import { useTheme } from '../../theme/ThemeProvider';
+import { toDisplayText } from './key-labels';
+import type { CharacterKey, KeyContent } from './key-types';
+import { KeyLabel } from './KeyLabel';
+import type { ShiftState } from './keypad';
+
+const ICON_SIZE = 21;
+
+const ENTER_GLYPHS: Record<Exclude<EnterAction['name'], 'custom'>, Glyph> = {
+  lineBreak: CornerDownLeft,
+  enter: CornerDownLeft,
+  go: ArrowRight,
+  search: Search,
+  send: SendHorizontal,
+  next: ArrowRightToLine,
+  previous: ArrowLeftToLine,
+  done: Check,
+};
+
+/** What all keys of a grid share. */
+export interface KeyAppearance {
+  shift: ShiftState;
+  enterAction: EnterAction;
+  fontSize: number;
+  isNumberPad: boolean;
+}
+
+interface FaceProps<Content> {
+  content: Content;
+  appearance: KeyAppearance;
+}
+
+function CharacterFace({
+  content: { label, text, shiftedText, hint },
+  appearance: { shift, fontSize, isNumberPad },
+}: FaceProps<CharacterKey>) {
+  const displayText = label ?? (shift === 'off' ? text : shiftedText);
+  const hintClass = isNumberPad ? 'right-2 top-1' : 'right-[3px] top-0';
+  return (
+    <>
+      <KeyLabel text={toDisplayText(displayText)} fontSize={fontSize} />
+      {hint ? (
+        <KeyLabel
+          text={hint}
+          fontSize={9}
+          tone="mutedText"
+          className={`absolute ${hintClass}`}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function KeyFace({ content, appearance }: FaceProps<KeyContent>) {
+  const { shift, enterAction } = appearance;
+  switch (content.kind) {
+    case 'character':
+      return <CharacterFace content={content} appearance={appearance} />;
+    case 'shift':
+      return (
+        <Icon
+          glyph={shift === 'locked' ? ArrowBigUpDash : ArrowBigUp}
+          size={ICON_SIZE}
+          tone={shift === 'off' ? 'text' : 'accent'}
+          isFilled={shift !== 'off'}
+        />
+      );
+    case 'backspace':
+      return <Icon glyph={Delete} size={ICON_SIZE} />;
+    case 'globe':
+      return <Icon glyph={Globe} size={ICON_SIZE - 2} />;
+    case 'enter':
+      return enterAction.name === 'custom' ? (
+        <KeyLabel text={enterAction.label} fontSize={12} tone="onAccent" isStrong isWord />
+      ) : (
+        <Icon
+          glyph={ENTER_GLYPHS[enterAction.name]}
+          size={ICON_SIZE}
+          tone="onAccent"
+        />
+      );
+    case 'space':
+      return content.label ? (
+        <KeyLabel text={content.label} fontSize={13} tone="mutedText" isWord />
+      ) : (
+        <Icon glyph={Space} size={ICON_SIZE} />
+      );
+    default:
+      return <KeyLabel text={content.label ?? ''} fontSize={14} isStrong isWord />;
+  }
+}
+
+function getFillClass({ kind }: KeyContent): string {
+  if (kind === 'enter') {
+    return 'bg-accent';
+  }
+  return kind === 'character' || kind === 'space' ? 'bg-key' : 'bg-modifierKey';
+}
+
+interface KeyCapProps extends FaceProps<KeyContent> {
+  isPressed: boolean;
+}
+
+/** The drawn part of a key, which fills its cell apart from a margin. */
+export function KeyCap({ content, appearance, isPressed }: KeyCapProps) {
+  const { hasOutlines, name } = useTheme();
+  const shadowClass = name === 'light' ? 'border-b border-border' : '';
+  const edgeClass =
+    hasOutlines && content.kind !== 'enter'
+      ? 'border-2 border-border'
+      : shadowClass;
+  const opacityClass = isPressed ? 'opacity-50' : 'opacity-100';
+  return (
+    <View
+      className={`mx-[2.5px] my-[4px] flex-1 items-center justify-center rounded-lg ${getFillClass(
+        content,
+      )} ${edgeClass} ${opacityClass}`}
+    >
+      <KeyFace content={content} appearance={appearance} />
+    </View>
+  );
+}
