@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core/core';
 import { capitalizeWord } from '../languages/casing';
 import type { TypingLanguageCode } from '../languages/language-table';
+import { usesSpaces } from '../languages/scripts';
 import type { KeyPoint } from '../prediction/types';
 import type { EditorInfo } from '../services/editor';
 import type { ReadonlyStore } from '../services/store';
@@ -96,8 +97,10 @@ export function createEditorController(core: Core): EditorController {
       findCorrection: suggester.findCorrection,
       rejectCorrection: suggester.rejectCorrection,
       recordUse(use) {
-        if (settings.getState().learning && !traits.isProtected) {
-          vocabulary.recordUse(use);
+        // Without spaces, a run of letters is a phrase rather than a word.
+        const isLearnable = !traits.isProtected && usesSpaces(language);
+        if (isLearnable && settings.getState().learning) {
+          vocabulary.recordUse({ ...use, language });
         }
       },
     });
@@ -107,10 +110,11 @@ export function createEditorController(core: Core): EditorController {
     isUpdateScheduled = false;
     const word = session.getCurrentWord();
     const { language } = input.getState();
-    const next = (word ? suggester.listSuggestions(word) : []).map(item =>
-      item.kind === 'nextWord' && isAutoShifted.getState()
-        ? { ...item, text: capitalizeWord(item.text, language) }
-        : item,
+    const next = (word ? suggester.listSuggestions(word, language) : []).map(
+      item =>
+        item.kind === 'nextWord' && isAutoShifted.getState()
+          ? { ...item, text: capitalizeWord(item.text, language) }
+          : item,
     );
     const previous = suggestions.getState();
     if (
@@ -220,15 +224,16 @@ export function createEditorController(core: Core): EditorController {
       focusBuffer(null);
     }
     restartSession();
-    notifyHostEdit();
+    if (info?.isRestart) {
+      notifyHostEdit();
+    }
   });
   services.keyboardWindow.state.subscribe((state, previousState) => {
     if (state.isVisible && !previousState.isVisible) {
       host.readContext();
     } else if (!state.isVisible && previousState.isVisible) {
       resetSession();
-      // A failed write keeps its counts in memory for the next one.
-      vocabulary.flush().catch(() => {});
+      vocabulary.flush();
     }
   });
   settings.subscribe(followLanguage);

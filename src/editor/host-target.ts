@@ -83,6 +83,7 @@ export function createHostTarget(
       : null;
   let expectedCursors: number[] = [];
   let context = { ...UNKNOWN_CONTEXT, isTruncated: cursor !== 0 };
+  let hasRead = false;
   let isReading = false;
   let isReadOutdated = false;
   let isDisposed = false;
@@ -102,7 +103,9 @@ export function createHostTarget(
     if (isReadable && !isDisposed) {
       const predicted = context;
       context = toContext(text);
-      onRead(isConsistent(predicted, context));
+      const isFirstRead = !hasRead;
+      hasRead = true;
+      onRead(isFirstRead || isConsistent(predicted, context));
     }
   }
 

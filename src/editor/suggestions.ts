@@ -1,5 +1,7 @@
 import type { Core } from '../core/core';
+import { findEmojiForWord } from '../emoji/find-emoji-for-word';
 import type { TypingLanguageCode } from '../languages/language-table';
+import { createPredictor } from '../prediction/predictor';
 import type {
   KeyPoint,
   Prediction,
@@ -15,12 +17,12 @@ export interface Suggestion {
   kind: 'candidate' | 'nextWord' | 'correction' | 'typed' | 'emoji';
 }
 
-export const CANDIDATE_COUNT = 3;
+const CANDIDATE_COUNT = 3;
 
 const NO_PREDICTION: Prediction = { candidates: [], correction: null };
 
 /** Applies the user's settings and rejections to the predictor, which it creates on first use. */
-export function createSuggester({ settings, vocabulary }: Core) {
+export function createSuggester({ services, settings, vocabulary }: Core) {
   let predictor: Predictor | null = null;
   let cached: { input: PredictionInput; prediction: Prediction } | null = null;
   const rejectedWords = new Set<string>();
@@ -29,7 +31,10 @@ export function createSuggester({ settings, vocabulary }: Core) {
   function predict({ context, typed, taps }: PredictionInput): Prediction {
     if (cached?.input.typed !== typed || cached.input.context !== context) {
       const input = { context, typed, taps };
-      cached = { input, prediction: predictor?.predict(input) ?? NO_PREDICTION };
+      cached = {
+        input,
+        prediction: predictor?.predict(input) ?? NO_PREDICTION,
+      };
     }
     return cached.prediction;
   }
@@ -41,10 +46,16 @@ export function createSuggester({ settings, vocabulary }: Core) {
       : null;
   }
 
-  /** Best first. */
-  function listSuggestions(word: CurrentWord): Suggestion[] {
+  /** Best first, then the word's emoji if it has one. */
+  function listSuggestions(
+    word: CurrentWord,
+    language: TypingLanguageCode,
+  ): Suggestion[] {
     const { context, typed, isOwnWord } = word;
-    if (typed === '' && !(settings.getState().prediction && isAtTokenStart(context))) {
+    if (
+      typed === '' &&
+      !(settings.getState().prediction && isAtTokenStart(context))
+    ) {
       return [];
     }
     const correction = isOwnWord ? findCorrection(word) : null;
@@ -58,7 +69,11 @@ export function createSuggester({ settings, vocabulary }: Core) {
         { text: typed, kind: 'typed' },
       );
     }
-    return suggestions.slice(0, CANDIDATE_COUNT);
+    const emoji = typed === '' ? null : findEmojiForWord(typed, language);
+    return [
+      ...suggestions.slice(0, CANDIDATE_COUNT),
+      ...(emoji ? [{ text: emoji, kind: 'emoji' as const }] : []),
+    ];
   }
 
   function clearCache(): void {
@@ -70,8 +85,9 @@ export function createSuggester({ settings, vocabulary }: Core) {
     languages: readonly TypingLanguageCode[],
     keyCenters: ReadonlyMap<string, KeyPoint>,
   ): Promise<void> {
+    predictor ??= createPredictor(services.dictionaries, vocabulary);
     await Promise.allSettled([
-      predictor?.setLanguages(languages, keyCenters),
+      predictor.setLanguages(languages, keyCenters),
       vocabulary.load(),
     ]);
     clearCache();

@@ -167,7 +167,10 @@ export function createTypingSession(options: TypingSessionOptions) {
 
   /** Handles `text` after the space that a candidate brought. False when it is an ordinary key. */
   function absorbAutomaticSpace(text: string): boolean {
-    if (finishedWord?.source !== 'accepted' || finishedWord.terminator !== ' ') {
+    if (
+      finishedWord?.source !== 'accepted' ||
+      finishedWord.terminator !== ' '
+    ) {
       return false;
     }
     // French sets a space before `!` and `?`.

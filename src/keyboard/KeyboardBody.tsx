@@ -6,7 +6,7 @@ import { t } from '../i18n';
 import { useKeyboard } from './keyboard-context';
 import type { PanelId } from './keyboard-model';
 import { KeyGrid } from './keys/KeyGrid';
-import { STRIP_HEIGHT, useKeyboardMetrics } from './metrics';
+import { useKeyboardMetrics } from './metrics';
 import { NoticeBar } from './NoticeBar';
 import { AiActionStrip } from './panels/ai/AiActionStrip';
 import { AskPanel } from './panels/ask/AskPanel';
@@ -44,7 +44,7 @@ function renderPanel(panelId: PanelId | null): ReactNode {
 
 export function KeyboardBody() {
   const { editor, activePanel, notice, showNotice } = useKeyboard();
-  const { panelHeight } = useKeyboardMetrics();
+  const { panelHeight, stripHeight } = useKeyboardMetrics();
   const panelId = useStore(activePanel);
   const currentNotice = useStore(notice);
   const focusedBuffer = useStore(editor.focusedBuffer);
@@ -52,7 +52,6 @@ export function KeyboardBody() {
   const isStripVisible = areKeysVisible && focusedBuffer?.kind !== 'search';
 
   function handlePanelError() {
-    editor.focusBuffer(null);
     activePanel.setState(null);
     showNotice({ message: t('toolbar.panelFailed') });
   }
@@ -74,7 +73,7 @@ export function KeyboardBody() {
         )}
       </View>
       {isStripVisible && (
-        <View className="justify-center" style={{ minHeight: STRIP_HEIGHT }}>
+        <View className="justify-center" style={{ minHeight: stripHeight }}>
           {currentNotice ? (
             <NoticeBar notice={currentNotice} />
           ) : (

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { MaxFontScaleContext } from '../components/AppText';
 import type { Core } from '../core/core';
 import { CoreProvider, useCore } from '../core/CoreProvider';
 import { useTheme } from '../theme/ThemeProvider';
@@ -9,6 +10,10 @@ import { KeyboardContext } from './keyboard-context';
 import { createKeyboardModel } from './keyboard-model';
 import { computeMetrics, MetricsContext } from './metrics';
 import { AiProvider } from './panels/ai/AiProvider';
+import { useSuggestionLoader } from './suggestions/use-suggestion-loader';
+
+/** The keyboard's rows have little room to grow with the system's font size. */
+const MAX_FONT_SCALE = 1.3;
 
 /** Lays the keyboard out at its natural height and asks the window to match it. */
 function KeyboardFrame() {
@@ -26,6 +31,7 @@ function KeyboardFrame() {
     [width, screenHeight, heightPct],
   );
 
+  useSuggestionLoader();
   useEffect(
     () => keyboardWindow.setBackgroundColor(colors.background),
     [keyboardWindow, colors.background],
@@ -42,7 +48,9 @@ function KeyboardFrame() {
       }}
     >
       <MetricsContext value={metrics}>
-        <KeyboardBody />
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <KeyboardBody />
+        </MaxFontScaleContext>
       </MetricsContext>
     </View>
   );

@@ -5,6 +5,8 @@ import {
   type EditorController,
 } from '../editor/editor-controller';
 import type { ReadonlyStore } from '../services/store';
+import { createKeypad, type Keypad } from './keys/keypad';
+import { createTouchTracker, type TouchTracker } from './keys/touch-tracker';
 
 export type PanelId =
   | 'grammar'
@@ -27,6 +29,8 @@ const NOTICE_DURATION_MS = 6000;
 export interface KeyboardModel {
   core: Core;
   editor: EditorController;
+  keypad: Keypad;
+  touches: TouchTracker;
   /** A panel hides the keys unless it has focused a text buffer. Closing it unmounts it. */
   activePanel: StoreApi<PanelId | null>;
   notice: ReadonlyStore<Notice | null>;
@@ -35,6 +39,9 @@ export interface KeyboardModel {
 }
 
 export function createKeyboardModel(core: Core): KeyboardModel {
+  const editor = createEditorController(core);
+  const keypad = createKeypad(core, editor);
+  const touches = createTouchTracker(core, editor, keypad);
   const activePanel = createStore<PanelId | null>(() => null);
   const notice = createStore<Notice | null>(() => null);
   let noticeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -52,6 +59,13 @@ export function createKeyboardModel(core: Core): KeyboardModel {
     showNotice(null);
   }
 
+  activePanel.subscribe(() => editor.focusBuffer(null));
+  touches.pressedKeyIds.subscribe(keyIds => {
+    // Typing needs the strip back.
+    if (keyIds.length > 0) {
+      showNotice(null);
+    }
+  });
   core.services.editor.info.subscribe(info => {
     if (!info?.isRestart) {
       closePanel();
@@ -65,7 +79,9 @@ export function createKeyboardModel(core: Core): KeyboardModel {
 
   return {
     core,
-    editor: createEditorController(core),
+    editor,
+    keypad,
+    touches,
     activePanel,
     notice,
     showNotice,

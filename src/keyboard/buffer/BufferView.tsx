@@ -112,7 +112,10 @@ export function BufferView({
         <Pressable
           ref={contentRef}
           testID="buffer"
-          aria-label={t('buffer.spokenLabel', { label, text: text || placeholder })}
+          aria-label={t('buffer.spokenLabel', {
+            label,
+            text: text || placeholder,
+          })}
           role="button"
           onPress={() => placeCaret(text.length)}
           className="grow px-3 py-2"

@@ -1,10 +1,5 @@
 import { memo, type Ref, useRef } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type ViewInstance,
-} from 'react-native';
+import { Pressable, StyleSheet, View, type ViewInstance } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { findOffsetInRun, type TextRun } from './text-runs';
 
@@ -15,7 +10,9 @@ const styles = StyleSheet.create({
 
 /** Keeps trailing spaces from collapsing, and gives punctuation the run's direction. */
 function toDrawnText(text: string, isRightToLeft: boolean): string {
-  return (isRightToLeft ? '\u200f' : '') + (text.replace(/ /g, '\u00a0') || '\u200b');
+  return (
+    (isRightToLeft ? '\u200f' : '') + (text.replace(/ /g, '\u00a0') || '\u200b')
+  );
 }
 
 interface RunViewProps extends TextRun {

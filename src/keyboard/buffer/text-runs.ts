@@ -56,11 +56,18 @@ function createParagraph(
     ) {
       previousRun.text += word;
     } else {
-      runs.push({ text: word, start: offset, isRightToLeft: isWordRightToLeft });
+      runs.push({
+        text: word,
+        start: offset,
+        isRightToLeft: isWordRightToLeft,
+      });
     }
     offset += word.length;
   }
-  return { runs: runs.flatMap(run => detachSpace(run, isRightToLeft)), isRightToLeft };
+  return {
+    runs: runs.flatMap(run => detachSpace(run, isRightToLeft)),
+    isRightToLeft,
+  };
 }
 
 /** The space after a run against the paragraph's direction belongs on the paragraph's side. */

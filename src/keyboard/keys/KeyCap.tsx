@@ -66,27 +66,36 @@ function CharacterFace({
   );
 }
 
+function ShiftFace({ shift }: { shift: ShiftState }) {
+  const { accent } = useTheme().colors;
+  const Arrow = shift === 'locked' ? ArrowBigUpDash : ArrowBigUp;
+  return shift === 'off' ? (
+    <Icon glyph={Arrow} size={ICON_SIZE} />
+  ) : (
+    <Arrow size={ICON_SIZE} color={accent} fill={accent} aria-hidden />
+  );
+}
+
 function KeyFace({ content, appearance }: FaceProps<KeyContent>) {
   const { shift, enterAction } = appearance;
   switch (content.kind) {
     case 'character':
       return <CharacterFace content={content} appearance={appearance} />;
     case 'shift':
-      return (
-        <Icon
-          glyph={shift === 'locked' ? ArrowBigUpDash : ArrowBigUp}
-          size={ICON_SIZE}
-          tone={shift === 'off' ? 'text' : 'accent'}
-          isFilled={shift !== 'off'}
-        />
-      );
+      return <ShiftFace shift={shift} />;
     case 'backspace':
       return <Icon glyph={Delete} size={ICON_SIZE} />;
     case 'globe':
       return <Icon glyph={Globe} size={ICON_SIZE - 2} />;
     case 'enter':
       return enterAction.name === 'custom' ? (
-        <KeyLabel text={enterAction.label} fontSize={12} tone="onAccent" isStrong isWord />
+        <KeyLabel
+          text={enterAction.label}
+          fontSize={12}
+          tone="onAccent"
+          isStrong
+          isWord
+        />
       ) : (
         <Icon
           glyph={ENTER_GLYPHS[enterAction.name]}
@@ -101,7 +110,9 @@ function KeyFace({ content, appearance }: FaceProps<KeyContent>) {
         <Icon glyph={Space} size={ICON_SIZE} />
       );
     default:
-      return <KeyLabel text={content.label ?? ''} fontSize={14} isStrong isWord />;
+      return (
+        <KeyLabel text={content.label ?? ''} fontSize={14} isStrong isWord />
+      );
   }
 }
 

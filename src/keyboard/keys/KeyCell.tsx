@@ -68,7 +68,10 @@ export function AccessibleKeyCell({
         appearance.shift,
         appearance.enterAction,
       )}
-      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+      accessibilityActions={actions.map(({ label }) => ({
+        name: label,
+        label,
+      }))}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         actions.find(({ label }) => label === actionName)?.run()
       }

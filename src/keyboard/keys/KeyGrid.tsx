@@ -44,7 +44,10 @@ export const KeyGrid = memo(function KeyGridView() {
 
   return (
     <View
-      style={[styles.frame, { height, minHeight: rows.length * MIN_ROW_HEIGHT }]}
+      style={[
+        styles.frame,
+        { height, minHeight: rows.length * MIN_ROW_HEIGHT },
+      ]}
       onLayout={measureOrigin}
     >
       <View
@@ -52,7 +55,9 @@ export const KeyGrid = memo(function KeyGridView() {
         testID={isScreenReaderEnabled ? 'accessible-keys' : 'key-grid'}
         style={[
           isScreenReaderEnabled ? styles.accessibleGrid : styles.touchGrid,
-          { maxWidth: isNumberPad ? metrics.maxPadWidth : metrics.maxKeysWidth },
+          {
+            maxWidth: isNumberPad ? metrics.maxPadWidth : metrics.maxKeysWidth,
+          },
         ]}
         onLayout={({ nativeEvent }) => {
           setSize(nativeEvent.layout);

@@ -1,5 +1,10 @@
 import { startCharacterGesture } from './character-gesture';
-import { type Gesture, type GestureContext, KEY_HYSTERESIS, LONG_PRESS_MS } from './gesture';
+import {
+  type Gesture,
+  type GestureContext,
+  KEY_HYSTERESIS,
+  LONG_PRESS_MS,
+} from './gesture';
 import { playHaptic } from './key-feedback';
 import { findKey, getDistanceOutside, getKeyFrame } from './key-geometry';
 import type { Key, Point } from './key-types';
@@ -148,7 +153,10 @@ export function startModifierGesture(
     move(point) {
       if (slide) {
         slide.move?.(point);
-      } else if (!isChord && getDistanceOutside(keyFrame, point) > KEY_HYSTERESIS) {
+      } else if (
+        !isChord &&
+        getDistanceOutside(keyFrame, point) > KEY_HYSTERESIS
+      ) {
         const nextKey = findKey(keypad.state.getState().layout, size, point);
         if (nextKey.kind === 'character') {
           slide = startCharacterGesture(context, nextKey, point);

@@ -59,7 +59,11 @@ export function placeCharacterRows(
     return [
       ...(leadingKey ? placeKeys([[leadingKey, edgeWidth]], rowIndex) : []),
       ...placeKeys(entries, rowIndex, left),
-      ...placeKeys([[{ kind: 'backspace' }, edgeWidth]], rowIndex, 1 - edgeWidth),
+      ...placeKeys(
+        [[{ kind: 'backspace' }, edgeWidth]],
+        rowIndex,
+        1 - edgeWidth,
+      ),
     ];
   }
 

@@ -4,7 +4,18 @@ import type { KeyContent, KeyLayout } from './key-types';
 
 const COLUMN_COUNT = 4;
 
-const PHONE_LETTERS = ['+', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
+const PHONE_LETTERS = [
+  '+',
+  '',
+  'ABC',
+  'DEF',
+  'GHI',
+  'JKL',
+  'MNO',
+  'PQRS',
+  'TUV',
+  'WXYZ',
+];
 
 /** The keys left and right of 0, and the two between backspace and enter. Null leaves a gap. */
 type ExtraKeys = [

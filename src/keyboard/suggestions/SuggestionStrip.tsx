@@ -17,7 +17,12 @@ function PasswordNote() {
   return (
     <View className="flex-row items-center justify-center gap-1.5 px-3">
       <Icon glyph={Lock} size={14} tone="mutedText" />
-      <AppText size="caption" tone="mutedText" numberOfLines={1} className="shrink">
+      <AppText
+        size="caption"
+        tone="mutedText"
+        numberOfLines={1}
+        className="shrink"
+      >
         {t('suggestions.passwordNote')}
       </AppText>
     </View>
