@@ -48,3 +48,8 @@ export function getGateReason(
     ? 'noQuota'
     : 'limitReached';
 }
+
+/** True when the field rules AI out, whatever the account and the connection. */
+export function isFieldReason(reason: GateReason | null): boolean {
+  return reason === 'protectedField' || reason === 'unsupportedField';
+}

@@ -1,16 +1,6 @@
 export const toolbar = {
   'toolbar.emoji': 'Emoji',
   'toolbar.clipboard': 'Clipboard',
-  'toolbar.unavailable': 'Unavailable: {reason}',
+  'toolbar.unavailable': '{label}, unavailable: {reason}',
   'toolbar.panelFailed': 'That panel stopped working. Open it again.',
-  'gate.protectedField': 'AI is off in private fields',
-  'gate.unsupportedField': 'AI doesn’t work in this field',
-  'gate.offline': 'Offline',
-  'gate.signedOut': 'Sign in',
-  'gate.unverified': 'Verify your e-mail',
-  'gate.noQuota': 'Sign in and upgrade or use free AI quota',
-  'gate.limitReached': 'Limit reached',
-  'gate.action.signIn': 'Open Keyglot',
-  'gate.action.verify': 'Verify',
-  'gate.action.upgrade': 'Upgrade',
 } as const;

@@ -1,5 +1,81 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Spinner } from '../../../components/Spinner';
+import { t } from '../../../i18n';
+import { useKeyboard } from '../../keyboard-context';
+import { NoticeBar } from '../../NoticeBar';
+import { CheckMeaningButton } from '../translate/CheckMeaningButton';
+import { useTranslateReply } from '../translate/use-translate-reply';
+import { useAi } from './ai-context';
+import { createFailureNotice } from './failure-notice';
+import { UndoButton } from './UndoButton';
 
-export function AiActionStrip({ children }: { children: ReactNode }) {
-  return children;
+interface AiActionStripProps {
+  children: ReactNode;
+}
+
+/** Shows the progress or the outcome of an AI action on the field in place of `children`. */
+export function AiActionStrip({ children }: AiActionStripProps) {
+  const { core, activePanel } = useKeyboard();
+  const { reply, replacements } = useAi();
+  const translateReply = useTranslateReply();
+  const isPanelOpen = useStore(activePanel, panelId => panelId !== null);
+  const isModeOn = useStore(core.languagePair, pair => pair.translationModeOn);
+  const { isLoading, failure } = useStore(reply.state);
+  const { replacement, undoExpiresAt } = useStore(replacements.state);
+  const canCheckMeaning =
+    isModeOn && replacement?.request.feature === 'translate';
+
+  if (isPanelOpen) {
+    return children;
+  }
+  if (failure !== null) {
+    return (
+      <NoticeBar notice={createFailureNotice(core, failure, translateReply)} />
+    );
+  }
+  if (isLoading) {
+    return (
+      <View className="flex-row items-center gap-2.5 pl-4 pr-2">
+        <Spinner />
+        <AppText size="label" aria-live="polite" className="flex-1">
+          {t('translate.loading')}
+        </AppText>
+        <Button
+          variant="secondary"
+          size="chip"
+          label={t('common.cancel')}
+          onPress={reply.cancel}
+        />
+      </View>
+    );
+  }
+  if (replacement === null || (undoExpiresAt === null && !canCheckMeaning)) {
+    return children;
+  }
+  const isCrowded = undoExpiresAt !== null && canCheckMeaning;
+  return (
+    <View className="flex-row items-center gap-2 px-2">
+      {undoExpiresAt !== null && (
+        <UndoButton
+          key={undoExpiresAt}
+          expiresAt={undoExpiresAt}
+          onPress={replacements.restore}
+        />
+      )}
+      {canCheckMeaning && <CheckMeaningButton />}
+      <AppText
+        size="micro"
+        tone="mutedText"
+        numberOfLines={2}
+        aria-live="polite"
+        className="flex-1 pr-1 text-right"
+      >
+        {t(isCrowded ? 'ai.review' : 'ai.mistakes')}
+      </AppText>
+    </View>
+  );
 }

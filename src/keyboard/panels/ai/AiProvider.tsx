@@ -1,5 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { createAiModel } from '../../../ai/ai-model';
+import { useKeyboard } from '../../keyboard-context';
+import { AiContext } from './ai-context';
 
-export function AiProvider({ children }: { children: ReactNode }) {
-  return children;
+interface AiProviderProps {
+  children: ReactNode;
+}
+
+export function AiProvider({ children }: AiProviderProps) {
+  const { core, editor } = useKeyboard();
+  const [model] = useState(() => createAiModel(core, editor));
+  return <AiContext value={model}>{children}</AiContext>;
 }

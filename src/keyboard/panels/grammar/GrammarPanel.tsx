@@ -1,3 +1,130 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useLayoutEffect, useMemo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { DraftResult } from '../../../ai/draft-flow';
+import { computeWordDiff } from '../../../ai/grammar/word-diff';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { t } from '../../../i18n';
+import { useKeyboard } from '../../keyboard-context';
+import { useAi } from '../ai/ai-context';
+import { CopyButton } from '../ai/CopyButton';
+import { FailureCard } from '../ai/FailureCard';
+import { LoadingCard } from '../ai/LoadingCard';
+import { PanelFooter } from '../ai/PanelFooter';
+import { PanelNote } from '../ai/PanelNote';
+import { ScrollCard } from '../ai/ScrollCard';
+import { StatusCard } from '../ai/StatusCard';
+import { DiffText } from './DiffText';
+
+function formatCorrectionCount(count: number | null): string {
+  if (count === null) {
+    return t('grammar.manyCorrections');
+  }
+  return count === 1
+    ? t('grammar.oneCorrection')
+    : t('grammar.corrections', { count });
+}
+
+interface CorrectionsProps {
+  result: DraftResult;
+  onClose: () => void;
+}
+
+function Corrections({ result, onClose }: CorrectionsProps) {
+  const { grammar } = useAi();
+  const isStale = useStore(grammar.isStale);
+  const { parts, correctionCount } = useMemo(
+    () => computeWordDiff(result.request.text, result.output),
+    [result],
+  );
+
+  async function applyCorrections() {
+    if (await grammar.apply()) {
+      onClose();
+    }
+  }
+
+  if (correctionCount === 0) {
+    return (
+      <>
+        <StatusCard
+          icon={<Icon glyph={CircleCheck} size={28} tone="success" />}
+          title={t('grammar.nothingToFix')}
+          detail={t('grammar.nothingToFixDetail')}
+        >
+          <Button size="chip" label={t('ai.backToKeys')} onPress={onClose} />
+        </StatusCard>
+        <PanelNote feature="grammar" text={t('ai.mistakes')} />
+      </>
+    );
+  }
+  return (
+    <>
+      <AppText
+        role="heading"
+        size="label"
+        weight="semibold"
+        aria-live="polite"
+        className="px-1.5"
+      >
+        {formatCorrectionCount(correctionCount)}
+      </AppText>
+      <ScrollCard testID="grammar-diff">
+        <DiffText parts={parts} correctedText={result.output} />
+      </ScrollCard>
+      <PanelFooter
+        feature="grammar"
+        isWarning={isStale}
+        text={t(isStale ? 'ai.stale' : 'ai.mistakes')}
+      >
+        <Button
+          variant="secondary"
+          className="flex-1"
+          label={t('ai.dismiss')}
+          onPress={onClose}
+        />
+        {isStale ? (
+          <CopyButton className="flex-1" text={result.output} />
+        ) : (
+          <Button
+            className="flex-1"
+            glyph={Check}
+            label={t('grammar.apply')}
+            onPress={applyCorrections}
+          />
+        )}
+      </PanelFooter>
+    </>
+  );
+}
+
 export function GrammarPanel() {
-  return null;
+  const { activePanel } = useKeyboard();
+  const { grammar } = useAi();
+  const { isLoading, failure, result } = useStore(grammar.state);
+  const closePanel = () => activePanel.setState(null);
+
+  useLayoutEffect(() => {
+    grammar.check();
+    return grammar.reset;
+  }, [grammar]);
+
+  return (
+    <View className="flex-1 gap-2 px-2 pb-2 pt-1">
+      {isLoading && (
+        <LoadingCard title={t('grammar.loading')} onCancel={closePanel} />
+      )}
+      {result && <Corrections result={result} onClose={closePanel} />}
+      {!isLoading && !result && (
+        <FailureCard
+          failure={failure ?? 'emptyField'}
+          onRetry={grammar.check}
+        />
+      )}
+    </View>
+  );
 }

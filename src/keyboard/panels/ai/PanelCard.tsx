@@ -1,0 +1,13 @@
+import { View, type ViewProps } from 'react-native';
+import { useTheme } from '../../../theme/ThemeProvider';
+
+export function PanelCard({ className = '', ...props }: ViewProps) {
+  const { hasOutlines } = useTheme();
+  const outlineClass = hasOutlines ? 'border border-border' : '';
+  return (
+    <View
+      className={`overflow-hidden rounded-xl bg-card ${outlineClass} ${className}`}
+      {...props}
+    />
+  );
+}

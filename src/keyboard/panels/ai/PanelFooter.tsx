@@ -1,0 +1,21 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardMetrics } from '../../metrics';
+import { PanelNote } from './PanelNote';
+
+interface PanelFooterProps extends ComponentProps<typeof PanelNote> {
+  /** Buttons. */
+  children: ReactNode;
+}
+
+/** The note and the buttons under a result; side by side in a low window. */
+export function PanelFooter({ children, ...note }: PanelFooterProps) {
+  const { isCompact } = useKeyboardMetrics();
+  const columnClass = isCompact ? 'flex-1' : '';
+  return (
+    <View className={`gap-2 ${isCompact ? 'flex-row items-center' : ''}`}>
+      <PanelNote {...note} className={columnClass} />
+      <View className={`flex-row gap-2 ${columnClass}`}>{children}</View>
+    </View>
+  );
+}

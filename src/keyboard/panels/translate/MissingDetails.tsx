@@ -1,0 +1,24 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { t } from '../../../i18n';
+
+interface MissingDetailsProps {
+  details: readonly string[];
+}
+
+export function MissingDetails({ details }: MissingDetailsProps) {
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      className="flex-row items-center gap-2 rounded-xl border border-warning px-3 py-1.5"
+    >
+      <Icon glyph={TriangleAlert} size={16} tone="warning" />
+      <AppText size="caption" numberOfLines={3} className="flex-1">
+        {t('translate.missing', { details: details.join(', ') })}
+      </AppText>
+    </View>
+  );
+}
