@@ -1,6 +1,25 @@
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Core } from './src/core/core';
 import { CoreProvider } from './src/core/CoreProvider';
+import { useAccountSync } from './src/screens/account/hooks/useAccountSync';
+import { RootNavigator } from './src/screens/navigation/RootNavigator';
 
-export function App({ core }: { core: Core }) {
-  return <CoreProvider core={core}>{null}</CoreProvider>;
+interface AppProps {
+  core: Core;
+}
+
+/** The companion app. */
+export function App({ core }: AppProps) {
+  useAccountSync(core);
+  return (
+    <CoreProvider core={core}>
+      <SafeAreaProvider>
+        {/* Edge to edge, Android does not resize the window for the keyboard. */}
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <RootNavigator />
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
+    </CoreProvider>
+  );
 }

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../../components/Card';
+import { LinkRow } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { ToggleRow } from '../../../components/ToggleRow';
+import { t } from '../../../i18n';
+import { NATIVE_NAMES } from '../../../languages/language-table';
+import { useSetting } from '../hooks/useSetting';
+
+const TOGGLE_KEYS = [
+  'autoCap',
+  'autoCorrect',
+  'prediction',
+  'learning',
+] as const;
+
+export function TypingSection() {
+  const navigation = useNavigation();
+  const [typingLanguages] = useSetting('typingLanguages');
+  return (
+    <Section title={t('settings.typing')}>
+      <Card>
+        <LinkRow
+          label={t('typingLanguages.title')}
+          description={typingLanguages
+            .map(code => NATIVE_NAMES[code])
+            .join(', ')}
+          onPress={() => navigation.navigate('Languages')}
+        />
+        {TOGGLE_KEYS.map(key => (
+          <TypingToggle key={key} settingKey={key} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+interface TypingToggleProps {
+  settingKey: (typeof TOGGLE_KEYS)[number];
+}
+
+function TypingToggle({ settingKey }: TypingToggleProps) {
+  const [value, setValue] = useSetting(settingKey);
+  return (
+    <ToggleRow
+      label={t(`settings.${settingKey}`)}
+      description={t(`settings.${settingKey}.description`)}
+      value={value}
+      onChange={setValue}
+    />
+  );
+}
