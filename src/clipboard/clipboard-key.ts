@@ -7,7 +7,7 @@ export interface ClipboardKey {
    * Rejects when the key cannot be read now; the next call tries again.
    */
   unlock(): Promise<boolean>;
-  /** Removes a stored key that cannot be read. Requires an empty history. */
+  /** Removes a stored key that cannot be read. Requires an empty history. Never rejects. */
   discardIfUnreadable(): Promise<void>;
 }
 
@@ -47,7 +47,9 @@ export function createClipboardKey({
   return {
     unlock,
     async discardIfUnreadable() {
-      await unlock().catch(() => secrets.removeSecret('clipboardKey'));
+      await unlock()
+        .catch(() => secrets.removeSecret('clipboardKey'))
+        .catch(() => {});
     },
   };
 }

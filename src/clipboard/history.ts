@@ -114,14 +114,20 @@ export function createHistory({
     return encryptText(services, text, Date.now());
   }
 
-  /** Also marks the system clip as handled, so that a pending capture cannot follow the deletion. */
-  async function deleteEntries(deletion: SqlStatement): Promise<void> {
+  /** Also marks the system clip as handled, so that a capture that failed earlier is not retried. */
+  function deleteEntries(
+    deletion: SqlStatement,
+    afterWrite?: () => Promise<void>,
+  ): Promise<void> {
     const clip = systemClip.getState();
-    await write([
-      deletion,
-      ...(clip === null ? [] : [statements.saveHandledClip(clip.copiedAt)]),
-    ]);
-    onDelete();
+    return update(async () => {
+      await write([
+        deletion,
+        ...(clip === null ? [] : [statements.saveHandledClip(clip.copiedAt)]),
+      ]);
+      onDelete();
+      await afterWrite?.();
+    });
   }
 
   systemClip.subscribe(captureInBackground);
@@ -162,12 +168,9 @@ export function createHistory({
         const pinOrder = await selectPinOrderAt(database, id, toIndex);
         await write([statements.movePin(id, pinOrder)]);
       }),
-    deleteEntry: id => update(() => deleteEntries(statements.deleteEntry(id))),
-    clearRecent: () => update(() => deleteEntries(statements.deleteRecent())),
+    deleteEntry: id => deleteEntries(statements.deleteEntry(id)),
+    clearRecent: () => deleteEntries(statements.deleteRecent()),
     deleteAll: () =>
-      update(async () => {
-        await deleteEntries(statements.deleteAll());
-        await key.discardIfUnreadable();
-      }),
+      deleteEntries(statements.deleteAll(), key.discardIfUnreadable),
   };
 }
