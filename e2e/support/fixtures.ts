@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { CompanionDriver } from './companion-driver';
 import { KeyboardDriver } from './keyboard-driver';
 import { PhoneDriver } from './phone-driver';
 
@@ -8,6 +9,7 @@ export { expect };
 export const test = base.extend<{
   phone: PhoneDriver;
   keyboard: KeyboardDriver;
+  companion: CompanionDriver;
 }>({
   phone: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];
@@ -18,4 +20,5 @@ export const test = base.extend<{
     expect(uncaughtErrors).toEqual([]);
   },
   keyboard: ({ page }, use) => use(new KeyboardDriver(page)),
+  companion: ({ page, phone }, use) => use(new CompanionDriver(page, phone)),
 });

@@ -74,7 +74,7 @@ export function getLanguageName(code: LanguageCode): string {
   return t(`language.${code}`);
 }
 
-function foldForSearch(text: string): string {
+export function foldForSearch(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').trim().toLowerCase();
 }
 

@@ -12,6 +12,19 @@ import { ClearLocalDataDialog } from '../account/dialogs/ClearLocalDataDialog';
 import { DeleteAccountDialog } from '../account/dialogs/DeleteAccountDialog';
 import { PasswordResetScreen } from '../account/PasswordResetScreen';
 import { PlansScreen } from '../account/PlansScreen';
+import {
+  ClearHistoryDialog,
+  DeletePinDialog,
+  RemoveAllWordsDialog,
+  ResetHistoryDialog,
+} from '../privacy/dialogs/confirmations';
+import { EditPinDialog } from '../privacy/dialogs/EditPinDialog';
+import { PrivacyScreen } from '../privacy/PrivacyScreen';
+import { AddLanguageScreen } from '../settings/AddLanguageScreen';
+import { LanguagesScreen } from '../settings/LanguagesScreen';
+import { LicensesScreen } from '../settings/LicensesScreen';
+import { LicenseTextScreen } from '../settings/LicenseTextScreen';
+import { MyLanguageScreen } from '../settings/MyLanguageScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { usePendingDestination } from './usePendingDestination';
@@ -50,6 +63,12 @@ export function RootNavigator() {
       />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Languages" component={LanguagesScreen} />
+        <Stack.Screen name="AddLanguage" component={AddLanguageScreen} />
+        <Stack.Screen name="MyLanguage" component={MyLanguageScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
         <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Group
@@ -58,6 +77,14 @@ export function RootNavigator() {
             animation: 'fade',
           }}
         >
+          <Stack.Screen name="ClearHistory" component={ClearHistoryDialog} />
+          <Stack.Screen name="ResetHistory" component={ResetHistoryDialog} />
+          <Stack.Screen name="EditPin" component={EditPinDialog} />
+          <Stack.Screen name="DeletePin" component={DeletePinDialog} />
+          <Stack.Screen
+            name="RemoveAllWords"
+            component={RemoveAllWordsDialog}
+          />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountDialog} />
           <Stack.Screen
             name="ClearLocalData"

@@ -20,7 +20,7 @@ export type StackRoutes = {
   ClearHistory: undefined;
   ResetHistory: undefined;
   /** Without `id`, adds a pinned item. */
-  EditPin: { id?: string; text: string };
+  EditPin: { id?: string };
   DeletePin: { id: string };
   RemoveAllWords: undefined;
   DeleteAccount: undefined;

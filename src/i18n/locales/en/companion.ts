@@ -114,12 +114,15 @@ export const companion = {
   'privacy.clearHistoryTitle': 'Clear clipboard history?',
   'privacy.clearHistoryMessage':
     'Copied text and images are removed from Keyglot. Pinned items are kept.',
+  'privacy.retention':
+    'History is encrypted on this phone and keeps your last {count} copies for {days} days.',
   'privacy.clear': 'Clear',
   'privacy.historyUnavailable':
     'Couldn’t open your clipboard history. Nothing has been deleted.',
   'privacy.historyKeyLost':
     'This phone no longer has the key to your clipboard history, so it can’t be read.',
-  'privacy.resetHistory': 'Start again',
+  'privacy.resetHistory': 'Start a new history',
+  'privacy.reset': 'Start again',
   'privacy.resetHistoryTitle': 'Start a new history?',
   'privacy.resetHistoryMessage':
     'The unreadable history and pinned items are deleted, and Keyglot saves what you copy again.',
@@ -127,7 +130,7 @@ export const companion = {
   'pins.title': 'Pinned items',
   'pins.reorder': 'Reorder',
   'pins.add': 'Add pinned text',
-  'pins.showAll': 'Show all {count}',
+  'pins.showMore': 'Show more ({count})',
   'pins.empty': 'Nothing pinned yet',
   'pins.emptyMessage': 'Pin an address or a phrase to paste it in one tap.',
   'pins.image': 'Image',
@@ -154,6 +157,7 @@ export const companion = {
   'words.rowHint': 'Shows Delete',
   'words.delete': 'Delete {term}',
   'words.deleted': '“{term}” removed',
+  'words.changeFailed': 'Couldn’t save that change.',
   'words.removeAll': 'Remove all',
   'words.removeAllTitle': 'Remove all learned words?',
   'words.removeAllMessage':

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { type LayoutChangeEvent, Pressable, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { t } from '../../../i18n';
@@ -13,9 +13,15 @@ interface ThemeSwatchProps {
   name: ThemeName;
   isSelected: boolean;
   onSelect: () => void;
+  onLabelLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function ThemeSwatch({ name, isSelected, onSelect }: ThemeSwatchProps) {
+export function ThemeSwatch({
+  name,
+  isSelected,
+  onSelect,
+  onLabelLayout,
+}: ThemeSwatchProps) {
   const palette = PALETTES[name];
   const outline = palette.key === palette.background ? palette.border : 'none';
   const borderClass = isSelected ? 'border-accent' : 'border-border';
@@ -51,14 +57,16 @@ export function ThemeSwatch({ name, isSelected, onSelect }: ThemeSwatchProps) {
           />
         </Svg>
       </View>
-      <AppText
-        size="caption"
-        weight={isSelected ? 'semibold' : 'regular'}
-        tone={isSelected ? 'accent' : 'mutedText'}
-        className="text-center"
-      >
-        {t(`settings.theme.${name}`)}
-      </AppText>
+      <View onLayout={onLabelLayout}>
+        <AppText
+          size="caption"
+          weight={isSelected ? 'semibold' : 'regular'}
+          tone={isSelected ? 'accent' : 'mutedText'}
+          className="text-center"
+        >
+          {t(`settings.theme.${name}`)}
+        </AppText>
+      </View>
     </Pressable>
   );
 }

@@ -1,0 +1,69 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { MoveButtons } from '../../components/MoveButtons';
+import { Row } from '../../components/Row';
+import { ScreenScroll, StackScreen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { t } from '../../i18n';
+import { getLanguageName } from '../../languages/language-table';
+import type { RouteProps } from '../navigation/routes';
+import { SaveFailureBanner } from './components/SaveFailureBanner';
+import { describeTypingLanguage } from './describe-typing-language';
+import { useTypingLanguages } from './hooks/useTypingLanguages';
+
+export function LanguagesScreen({ navigation }: RouteProps<'Languages'>) {
+  const { codes, moveLanguage, removeLanguage } = useTypingLanguages();
+  const hasSeveral = codes.length > 1;
+  return (
+    <StackScreen title={t('typingLanguages.title')}>
+      <ScreenScroll>
+        <Section
+          title={t('typingLanguages.section')}
+          footer={hasSeveral ? t('typingLanguages.footer') : undefined}
+        >
+          <Card>
+            {codes.map((code, index) => {
+              const name = getLanguageName(code);
+              const controls = (
+                <View className="-mr-3 flex-row">
+                  <MoveButtons
+                    name={name}
+                    index={index}
+                    itemCount={codes.length}
+                    onMove={toIndex => moveLanguage(code, toIndex)}
+                  />
+                  <IconButton
+                    glyph={Trash2}
+                    label={t('companion.remove', { name })}
+                    onPress={() => removeLanguage(code)}
+                  />
+                </View>
+              );
+              return (
+                <Row
+                  key={code}
+                  label={name}
+                  description={describeTypingLanguage(code)}
+                  status={hasSeveral && controls}
+                />
+              );
+            })}
+            <Row
+              label={t('typingLanguages.add')}
+              tone="accent"
+              leading={<Icon glyph={Plus} tone="accent" />}
+              onPress={() => navigation.navigate('AddLanguage')}
+            />
+          </Card>
+        </Section>
+        <Banner kind="info" message={t('typingLanguages.untypable')} />
+      </ScreenScroll>
+      <SaveFailureBanner />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+/** A third-party work that ships in the app. */
+export interface Work {
+  name: string;
+  license: string;
+  /** The file that holds `text`, for a work that is not an npm package. */
+  noticePath?: string;
+  text: string;
+}
+
+interface LockedPackage {
+  license?: string;
+  dev?: boolean;
+  optional?: boolean;
+  devOptional?: boolean;
+}
+
+const ASSETS = [
+  {
+    name: 'Dictionaries',
+    license: 'CC BY-SA 4.0 and others',
+    noticePath: 'assets/dictionaries/NOTICE.md',
+  },
+  {
+    name: 'Emoji data',
+    license: 'MIT and Unicode-3.0',
+    noticePath: 'src/emoji/generated/NOTICE.md',
+  },
+  { name: 'Inter', license: 'OFL-1.1', noticePath: 'assets/fonts/LICENSE.txt' },
+];
+
+export function listAssets(): Work[] {
+  return ASSETS.map(asset => ({
+    ...asset,
+    text: readFileSync(asset.noticePath, 'utf8'),
+  }));
+}
+
+function readPackage(
+  directory: string,
+  { license = 'See the package' }: LockedPackage,
+): Work {
+  const texts = readdirSync(directory, { withFileTypes: true })
+    .filter(entry => entry.isFile() && /^(licen[cs]e|notice)/i.test(entry.name))
+    .map(entry => entry.name)
+    .sort()
+    .map(fileName => readFileSync(path.join(directory, fileName), 'utf8'));
+  return {
+    name: directory.split('node_modules/').at(-1)!,
+    license,
+    text: texts.join('\n\n') || `Licence: ${license}`,
+  };
+}
+
+/** The production packages of the lock file, by name. Optional ones vary by machine and do not ship. */
+export function listPackages(): Work[] {
+  const lockedPackages: Record<string, LockedPackage> = JSON.parse(
+    readFileSync('package-lock.json', 'utf8'),
+  ).packages;
+  const works = Object.entries(lockedPackages)
+    .filter(
+      ([directory, { dev, optional, devOptional }]) =>
+        directory !== '' && !dev && !optional && !devOptional,
+    )
+    .map(([directory, lockedPackage]) => readPackage(directory, lockedPackage));
+  const worksByName = new Map(works.map(work => [work.name, work]));
+  return [...worksByName.values()].sort((left, right) =>
+    left.name < right.name ? -1 : 1,
+  );
+}
