@@ -13,6 +13,7 @@ import {
   SCREEN_SIZES,
   STATUS_BAR_HEIGHT,
 } from './preview';
+import { preventRetargetedClick } from './retargeted-click';
 import { SystemOverlay } from './SystemOverlay';
 
 const HOST_APP_COLOR = '#f7f7f9';
@@ -58,6 +59,7 @@ export function PhoneFrame({ preview }: PhoneFrameProps) {
         // The keyboard window never takes focus from the host's field.
         onMouseDown={event => event.preventDefault()}
         onContextMenu={event => event.preventDefault()}
+        onTouchEndCapture={event => preventRetargetedClick(event.nativeEvent)}
         onPointerDown={event => replayMouseAsTouch(event.nativeEvent)}
       >
         <KeyboardRoot core={core} />

@@ -167,3 +167,8 @@ body {
   font: inherit;
   cursor: pointer;
 }
+
+/* A React Native view does not shrink unless asked to; a DOM svg does. */
+.phone svg {
+  flex-shrink: 0;
+}
