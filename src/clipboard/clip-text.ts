@@ -1,8 +1,8 @@
 const MAX_PREVIEW_LENGTH = 300;
 
-/** Removes the first half of a surrogate pair that a cut left at the end of `text`. */
+/** Removes the half of a surrogate pair that a cut left at the end. A native cut leaves U+FFFD. */
 export function trimSplitSurrogate(text: string): string {
-  return text.replace(/[\uD800-\uDBFF]$/, '');
+  return text.replace(/[\uD800-\uDBFF\uFFFD]$/, '');
 }
 
 /** The start of `text` on one line, short enough to lay out at once. */

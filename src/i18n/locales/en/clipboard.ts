@@ -25,16 +25,16 @@ export const clipboard = {
   'clipboard.longClip': 'Your last copy is too long to keep',
   'clipboard.empty.title': 'Nothing copied yet',
   'clipboard.empty.body':
-    'Text and images you copy appear here. Hold one to pin it.',
+    'Text and images you copy appear here.\nHold one to pin it.',
   'clipboard.locked.title': 'Clipboard history is locked',
   'clipboard.locked.body':
-    'It can’t be opened right now. Nothing has been deleted.',
+    'It can’t be opened right now.\nNothing has been deleted.',
   'clipboard.keyLost.title': 'Saved items can’t be read',
   'clipboard.keyLost.body':
     'This phone no longer has the key that protected them. Start over to keep new copies.',
   'clipboard.keyLost.action': 'Delete and start over',
   'clipboard.screenshots.notChosen': 'See recent screenshots here',
-  'clipboard.screenshots.revoked': 'Your screenshots can’t be opened',
+  'clipboard.screenshots.revoked': 'No access to screenshots',
   'clipboard.screenshots.grant': 'Grant access',
   'clipboard.chip.label': 'Paste {content}',
   'clipboard.chip.hidden': 'Paste copied text',

@@ -1,5 +1,5 @@
 import ClipboardIcon from 'lucide-react-native/icons/clipboard';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import {
   MAX_IMAGE_MEGABYTES,
@@ -10,6 +10,7 @@ import type { HistoryState } from '../../../clipboard/types';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { t } from '../../../i18n';
+import { useKeyboard } from '../../keyboard-context';
 import { SectionTitle } from '../picker/SectionTitle';
 import { ScreenshotAccessBanner, UnsavedClipBanner } from './Banners';
 import { ClipTile } from './ClipTile';
@@ -42,6 +43,8 @@ interface ClipListProps extends Pick<HistoryState, 'pinned' | 'recent'> {
 }
 
 export function ClipList({ pinned, recent, onOpenActions }: ClipListProps) {
+  const { showNotice } = useKeyboard();
+  const list = useRef<FlatList<PanelRow>>(null);
   const { access, screenshots, reloadScreenshots } = useScreenshots();
   const { pasteText, pasteImage } = usePaste();
   const [areAllPinsShown, setAreAllPinsShown] = useState(false);
@@ -54,6 +57,14 @@ export function ClipList({ pinned, recent, onOpenActions }: ClipListProps) {
       ),
     [areAllPinsShown, pinned, recent, screenshots],
   );
+
+  // The banner says more than the notice of the failed paste, which would cover it.
+  useEffect(() => {
+    if (access === 'revoked') {
+      showNotice(null);
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [access, showNotice]);
 
   async function pasteItem(item: PanelItem): Promise<void> {
     const image = getItemImage(item);
@@ -112,6 +123,7 @@ export function ClipList({ pinned, recent, onOpenActions }: ClipListProps) {
 
   return (
     <FlatList
+      ref={list}
       testID="clip-list"
       data={rows}
       renderItem={renderRow}

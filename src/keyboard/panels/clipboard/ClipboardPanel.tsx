@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
+import { playHaptic } from '../../keys/key-feedback';
 import { BottomRow } from '../picker/BottomRow';
 import { UnsavedClipBanner } from './Banners';
 import { ClipList } from './ClipList';
@@ -54,6 +55,11 @@ export function ClipboardPanel() {
     history.load();
   }, [history]);
 
+  function openActions(item: EntryItem): void {
+    playHaptic(core);
+    setSelectedItem(item);
+  }
+
   const showSaveError = () =>
     showNotice({ message: t('clipboard.saveFailed') });
 
@@ -65,7 +71,7 @@ export function ClipboardPanel() {
           <ClipList
             pinned={pinned}
             recent={recent}
-            onOpenActions={setSelectedItem}
+            onOpenActions={openActions}
           />
         )}
         {status === 'unavailable' && (

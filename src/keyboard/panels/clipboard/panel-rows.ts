@@ -2,7 +2,7 @@ import type { ClipboardEntry } from '../../../clipboard/types';
 import type { ImageSource, Screenshot } from '../../../services/images';
 
 /** More pins than this are behind "Show all", so that the recent entries stay within reach. */
-export const COLLAPSED_PIN_COUNT = 6;
+export const COLLAPSED_PIN_COUNT = 4;
 
 /** A row is at most as high as one image, or two texts. */
 const IMAGE_SPAN = 2;

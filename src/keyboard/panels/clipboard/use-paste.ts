@@ -3,6 +3,7 @@ import { pasteImage } from '../../../clipboard/paste-image';
 import { t } from '../../../i18n';
 import type { ImageSource } from '../../../services/images';
 import { useKeyboard } from '../../keyboard-context';
+import { playHaptic } from '../../keys/key-feedback';
 
 /** The ways to paste into the host field. A successful paste returns to the keys. */
 export function usePaste() {
@@ -12,6 +13,7 @@ export function usePaste() {
     const { clipboard, services } = core;
 
     function finishPaste(): void {
+      playHaptic(core);
       clipboard.dismissPasteOffer();
       activePanel.setState(null);
       showNotice(null);

@@ -30,15 +30,17 @@ interface CategoryTabsProps {
   titleRows: readonly GridRow[];
   activeSectionId: SectionId | undefined;
   onSelect: (titleRow: GridRow) => void;
+  className: string;
 }
 
 export function CategoryTabs({
   titleRows,
   activeSectionId,
   onSelect,
+  className,
 }: CategoryTabsProps) {
   return (
-    <View role="tablist" className="mx-2 flex-row border-b border-border">
+    <View role="tablist" className={`flex-row ${className}`}>
       {titleRows.map(row => {
         const isActive = row.sectionId === activeSectionId;
         return (
@@ -48,7 +50,7 @@ export function CategoryTabs({
             aria-label={t(`emoji.category.${row.sectionId}`)}
             aria-selected={isActive}
             onPress={() => onSelect(row)}
-            className="h-10 flex-1 items-center justify-center active:opacity-60"
+            className="flex-1 items-center justify-center active:opacity-60"
           >
             <Icon
               glyph={GLYPHS[row.sectionId]}

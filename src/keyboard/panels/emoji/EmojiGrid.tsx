@@ -1,9 +1,13 @@
+import Search from 'lucide-react-native/icons/search';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { type EmojiLibrary, getVariant } from '../../../emoji/emoji-library';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
+import { BottomRow, RowKey } from '../picker/BottomRow';
 import { SectionTitle } from '../picker/SectionTitle';
 import { CategoryTabs } from './CategoryTabs';
 import { EmojiCell, type EmojiHandlers } from './EmojiCell';
@@ -15,14 +19,17 @@ const MIN_COLUMN_COUNT = 6;
 
 interface EmojiGridProps extends EmojiHandlers {
   library: EmojiLibrary;
+  onOpenSearch: () => void;
 }
 
 export function EmojiGrid({
   library,
   onSelect,
   onOpenSkinTones,
+  onOpenSearch,
 }: EmojiGridProps) {
-  const gridWidth = useKeyboardMetrics().width - GRID_PADDING;
+  const { width, isCompact } = useKeyboardMetrics();
+  const gridWidth = width - GRID_PADDING;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.round(gridWidth / CELL_SIZE),
@@ -70,15 +77,23 @@ export function EmojiGrid({
     setActiveSectionId((passedRows.at(-1) ?? rows[0]).sectionId);
   }
 
+  // In a low window the tabs share the bottom row, which leaves a row more for the emoji.
+  const tabs = (
+    <CategoryTabs
+      className={
+        isCompact ? 'h-9 flex-[3]' : 'mx-2 h-10 border-b border-border'
+      }
+      titleRows={titleRows}
+      activeSectionId={activeSectionId}
+      onSelect={({ offset }) =>
+        list.current?.scrollToOffset({ offset, animated: false })
+      }
+    />
+  );
+
   return (
     <View className="flex-1">
-      <CategoryTabs
-        titleRows={titleRows}
-        activeSectionId={activeSectionId}
-        onSelect={({ offset }) =>
-          list.current?.scrollToOffset({ offset, animated: false })
-        }
-      />
+      {!isCompact && tabs}
       <FlatList
         ref={list}
         testID="emoji-grid"
@@ -99,6 +114,20 @@ export function EmojiGrid({
         keyboardShouldPersistTaps="always"
         contentContainerClassName="px-2"
       />
+      <BottomRow>
+        {isCompact && tabs}
+        <RowKey className="flex-1 bg-key px-3" onPress={onOpenSearch}>
+          <Icon glyph={Search} size={16} tone="mutedText" />
+          <AppText
+            size="label"
+            tone="mutedText"
+            numberOfLines={1}
+            className="shrink"
+          >
+            {t('emoji.search')}
+          </AppText>
+        </RowKey>
+      </BottomRow>
     </View>
   );
 }

@@ -1,45 +1,18 @@
-import Search from 'lucide-react-native/icons/search';
-import { useCallback, useEffect, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { createTextBuffer } from '../../../editor/text-buffer';
 import type { Emoji } from '../../../emoji/types';
-import { t } from '../../../i18n';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { useKeyboard } from '../../keyboard-context';
-import { BottomRow } from '../picker/BottomRow';
+import { playHaptic, playKeyFeedback } from '../../keys/key-feedback';
 import { EmojiGrid } from './EmojiGrid';
 import { EmojiSearch } from './EmojiSearch';
 import { SkinTonePicker } from './SkinTonePicker';
 import { useEmojiLibrary } from './use-emoji-library';
 
-interface SearchButtonProps {
-  onPress: () => void;
-}
-
-function SearchButton({ onPress }: SearchButtonProps) {
-  const { hasOutlines } = useTheme();
-  const outlineClass = hasOutlines ? 'border border-border' : '';
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      hitSlop={{ top: 4, bottom: 4 }}
-      className={`h-[42px] flex-1 flex-row items-center justify-center gap-2 rounded-lg bg-key px-3 active:opacity-70 ${outlineClass}`}
-    >
-      <Icon glyph={Search} size={16} tone="mutedText" />
-      <AppText size="label" tone="mutedText" numberOfLines={1}>
-        {t('emoji.search')}
-      </AppText>
-    </Pressable>
-  );
-}
-
 export function EmojiPanel() {
-  const { editor } = useKeyboard();
+  const { core, editor } = useKeyboard();
   const library = useEmojiLibrary();
   const [buffer] = useState(() =>
     createTextBuffer({
@@ -50,22 +23,22 @@ export function EmojiPanel() {
   const isSearching = useStore(editor.focusedBuffer) === buffer;
   const [skinToneEmoji, setSkinToneEmoji] = useState<Emoji | null>(null);
 
-  useEffect(
-    () => () => {
-      if (editor.focusedBuffer.getState() === buffer) {
-        editor.focusBuffer(null);
-      }
-    },
-    [editor, buffer],
-  );
-
   const insertEmoji = useCallback(
     (emoji: Emoji, variant: string) => {
       editor.insertIntoHost(variant);
+      playKeyFeedback(core, 'character');
       library?.recordUse(emoji, variant);
       setSkinToneEmoji(null);
     },
-    [editor, library],
+    [core, editor, library],
+  );
+
+  const openSkinTones = useCallback(
+    (emoji: Emoji) => {
+      playHaptic(core);
+      setSkinToneEmoji(emoji);
+    },
+    [core],
   );
 
   function openSearch(): void {
@@ -87,20 +60,16 @@ export function EmojiPanel() {
           library={library}
           buffer={buffer}
           onSelect={insertEmoji}
-          onOpenSkinTones={setSkinToneEmoji}
+          onOpenSkinTones={openSkinTones}
           onClose={() => editor.focusBuffer(null)}
         />
       ) : (
-        <>
-          <EmojiGrid
-            library={library}
-            onSelect={insertEmoji}
-            onOpenSkinTones={setSkinToneEmoji}
-          />
-          <BottomRow>
-            <SearchButton onPress={openSearch} />
-          </BottomRow>
-        </>
+        <EmojiGrid
+          library={library}
+          onSelect={insertEmoji}
+          onOpenSkinTones={openSkinTones}
+          onOpenSearch={openSearch}
+        />
       )}
       {skinToneEmoji && (
         <SkinTonePicker

@@ -6,24 +6,30 @@ import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useKeyboard } from '../../keyboard-context';
+import { playKeyFeedback } from '../../keys/key-feedback';
+import { useKeyboardMetrics } from '../../metrics';
 
 const REPEAT_INTERVAL_MS = 60;
 
-function RowKey(props: PressableProps) {
+/** A key as high as the row. `className` sets its width and colour. */
+export function RowKey({
+  className = 'w-14 bg-modifierKey',
+  ...props
+}: PressableProps) {
   const { hasOutlines } = useTheme();
   const outlineClass = hasOutlines ? 'border border-border' : '';
   return (
     <Pressable
       role="button"
       hitSlop={4}
-      className={`h-[42px] w-14 items-center justify-center rounded-lg bg-modifierKey active:opacity-70 ${outlineClass}`}
+      className={`flex-row items-center justify-center gap-2 self-stretch rounded-lg active:opacity-70 ${className} ${outlineClass}`}
       {...props}
     />
   );
 }
 
 function BackspaceKey() {
-  const { editor } = useKeyboard();
+  const { core, editor } = useKeyboard();
   const [isRepeating, setIsRepeating] = useState(false);
 
   useEffect(() => {
@@ -40,6 +46,7 @@ function BackspaceKey() {
   return (
     <RowKey
       aria-label={t('panelRow.backspace')}
+      onPressIn={() => playKeyFeedback(core, 'backspace')}
       onPress={() => editor.deleteBackward()}
       onLongPress={() => setIsRepeating(true)}
       onPressOut={() => setIsRepeating(false)}
@@ -56,11 +63,17 @@ interface BottomRowProps {
 
 /** The last row of the Emoji and Clipboard panels: back to the letters, and backspace. */
 export function BottomRow({ children }: BottomRowProps) {
-  const { activePanel } = useKeyboard();
+  const { core, activePanel } = useKeyboard();
+  const { isCompact } = useKeyboardMetrics();
   return (
-    <View className="flex-row items-center gap-1.5 px-1.5 py-1">
+    <View
+      className={`flex-row gap-1.5 px-1.5 py-1 ${
+        isCompact ? 'h-11' : 'h-[50px]'
+      }`}
+    >
       <RowKey
         aria-label={t('panelRow.lettersLabel')}
+        onPressIn={() => playKeyFeedback(core, 'letters')}
         onPress={() => activePanel.setState(null)}
       >
         <AppText size="label" weight="semibold" allowFontScaling={false}>
