@@ -10,7 +10,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "keyglot.settings")
 django_application = get_asgi_application()
 
 # These import models, so they follow the setup above.
-from keyglot.ai.provider import close_http_session  # noqa: E402
+from keyglot.ai.provider import open_http_session  # noqa: E402
 from keyglot.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from keyglot.live.routing import websocket_router  # noqa: E402
 
@@ -19,9 +19,9 @@ async def handle_lifespan(
     scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
 ) -> None:
     await receive()
-    await send({"type": "lifespan.startup.complete"})
-    await receive()
-    await close_http_session()
+    async with open_http_session():
+        await send({"type": "lifespan.startup.complete"})
+        await receive()
     await send({"type": "lifespan.shutdown.complete"})
 
 

@@ -34,8 +34,8 @@ INSTALLED_APPS = [
     "keyglot.live",
 ]
 
-# Every entry must support async: a sync-only one would keep POST /ai from seeing a disconnect.
 MIDDLEWARE = [
+    "keyglot.ai.middleware.dispatch_ai_requests",
     "django.middleware.security.SecurityMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -119,6 +119,8 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "keyglot.core.exception_handler.handle_exception",
+    # An error message can quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
 }
 SPECTACULAR_SETTINGS = {
     "TITLE": "Keyglot API",

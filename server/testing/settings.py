@@ -1,7 +1,13 @@
 """Settings for pytest, mypy and schema generation: production's, on plain HTTP."""
 
 import os
+import secrets
 
+from testing.processes import get_database_url
+
+# conftest.py creates this database. Django's test databases would not reach the broker or the
+# channel layer, which connect by themselves.
+os.environ["DATABASE_URL"] = get_database_url(f"keyglot_test_{secrets.token_hex(8)}")
 os.environ.setdefault("SECRET_KEY", "keyglot-test-key-that-is-public-and-protects-nothing-at-all")
 
 from keyglot.settings import *  # noqa: F403

@@ -11,5 +11,5 @@ class SeedAccountView(PublicView):
     schema = None
 
     def post(self, request: Request) -> Response:
-        seed_account(**request.data)
+        seed_account(**dict(request.data))
         return Response(status=204)

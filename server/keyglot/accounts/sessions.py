@@ -46,7 +46,7 @@ def end_session(refresh_token: str) -> None:
 
 def get_session_user(session_id: str) -> User:
     try:
-        return User.objects.get(login_sessions=session_id, is_active=True)
+        return User.objects.get(login_sessions__id=session_id, is_active=True)
     except User.DoesNotExist:
         raise ApiError(ErrorCode.UNAUTHENTICATED) from None
 

@@ -9,7 +9,7 @@ from keyglot.accounts import serializers, services, sessions
 from keyglot.accounts.authentication import get_user
 from keyglot.accounts.models import User
 from keyglot.core.rate_limits import enforce_rate_limit, get_client_network
-from keyglot.core.serializers import describe_errors, parse_body
+from keyglot.core.serializers import describe_errors, parse_body, serialize
 from keyglot.core.views import PublicView
 from keyglot.usage.quotas import get_quota
 
@@ -50,7 +50,7 @@ class RefreshView(PublicView):
         """Issues new tokens. The request can be repeated if its response is lost."""
         body = parse_body(serializers.RefreshRequestSerializer, request)
         tokens = sessions.refresh_session(body["refresh"])
-        return Response(serializers.TokensSerializer(tokens).data)
+        return Response(serialize(serializers.TokensSerializer, tokens))
 
 
 class SignOutView(PublicView):
@@ -77,7 +77,7 @@ class VerifyView(APIView):
         body = parse_body(serializers.VerifyRequestSerializer, request)
         user = get_user(request)
         services.verify_email(user=user, **body)
-        return Response(serializers.AccountSerializer(get_quota(user)).data)
+        return Response(serialize(serializers.AccountSerializer, get_quota(user)))
 
 
 class ResendView(APIView):
@@ -126,7 +126,7 @@ class AccountView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Returns the signed-in account."""
-        return Response(serializers.AccountSerializer(get_quota(get_user(request))).data)
+        return Response(serialize(serializers.AccountSerializer, get_quota(get_user(request))))
 
     @extend_schema(operation_id="deleteAccount", responses={204: None, **describe_errors(401)})
     def delete(self, request: Request) -> Response:
@@ -137,4 +137,4 @@ class AccountView(APIView):
 
 def _respond_with_new_session(user: User, status: int = 200) -> Response:
     session = {**asdict(sessions.start_session(user)), "account": get_quota(user)}
-    return Response(serializers.SessionSerializer(session).data, status=status)
+    return Response(serialize(serializers.SessionSerializer, session), status=status)

@@ -14,7 +14,7 @@ from keyglot.ai.text_analysis import (
 from keyglot.ai.types import AiRequest, Completion, ModelError
 from keyglot.usage.models import Feature
 
-REASONING_START = re.compile(r"\s*<(?:think|thinking|reasoning)>", re.IGNORECASE)
+REASONING_START = re.compile(r"<(?:think|thinking|reasoning)>", re.IGNORECASE)
 REASONING_END = re.compile(r"</(?:think|thinking|reasoning)>", re.IGNORECASE)
 CODE_FENCE = re.compile(r"```(?:json)?(.*)```", re.DOTALL)
 PREAMBLE = re.compile(
@@ -54,15 +54,16 @@ def parse_completion(request: AiRequest, content: str) -> Completion:
 
 
 def _strip_reasoning(content: str, source: str) -> str:
-    has_start_tag = REASONING_START.match(content) and not REASONING_START.match(source)
-    # Some chat templates put the start tag in the prompt, so an end tag alone also ends a block,
-    # unless the reply may be quoting the tag from the user's text.
-    if not has_start_tag and REASONING_END.search(source):
-        return content.strip()
+    content = content.strip()
     end_tag = REASONING_END.search(content)
-    if has_start_tag and not end_tag:
-        raise ModelError("the reasoning block is not closed")
-    return content[end_tag.end() if end_tag else 0 :].strip()
+    if REASONING_START.match(content) and not REASONING_START.match(source):
+        if end_tag is None:
+            raise ModelError("the reasoning block is not closed")
+        return content[end_tag.end() :].lstrip()
+    # Some chat templates put the start tag in the prompt, which leaves only the end tag.
+    if end_tag and not REASONING_START.search(content) and not REASONING_END.search(source):
+        return content[end_tag.end() :].lstrip()
+    return content
 
 
 def _parse_reply(content: str) -> StructuredOutput:

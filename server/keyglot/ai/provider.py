@@ -1,6 +1,8 @@
 """The client for an OpenAI-compatible chat-completions endpoint."""
 
-import functools
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from http import HTTPStatus
 
 import aiohttp
@@ -36,16 +38,20 @@ class ChatCompletion(BaseModel):
     choices: list[Choice] = Field(min_length=1)
 
 
-@functools.cache
-def get_http_session() -> aiohttp.ClientSession:
-    """Returns the process's session, which keeps connections to the model open."""
+_http_sessions: dict[asyncio.AbstractEventLoop, aiohttp.ClientSession] = {}
+
+
+@asynccontextmanager
+async def open_http_session() -> AsyncIterator[None]:
+    """Keeps connections to the model open for the running loop. `fetch_content` requires it."""
+    loop = asyncio.get_running_loop()
     # The default limit of 100 connections would queue the requests beyond it.
-    return aiohttp.ClientSession(connector=aiohttp.TCPConnector(limit=0))
-
-
-async def close_http_session() -> None:
-    await get_http_session().close()
-    get_http_session.cache_clear()
+    async with aiohttp.ClientSession(connector=aiohttp.TCPConnector(limit=0)) as session:
+        _http_sessions[loop] = session
+        try:
+            yield
+        finally:
+            del _http_sessions[loop]
 
 
 async def fetch_content(prompt: Prompt) -> str:
@@ -67,8 +73,9 @@ async def _post_prompt(prompt: Prompt) -> bytes:
         raise ModelError("AI_BASE_URL or AI_MODEL is not set", ErrorCode.MODEL_UNAVAILABLE)
     url = f"{settings.AI_BASE_URL.rstrip('/')}/chat/completions"
     headers = {"Authorization": f"Bearer {settings.AI_API_KEY}"} if settings.AI_API_KEY else {}
+    session = _http_sessions[asyncio.get_running_loop()]
     try:
-        async with get_http_session().post(
+        async with session.post(
             url, json=_build_body(prompt), headers=headers, allow_redirects=False
         ) as response:
             if response.status != HTTPStatus.OK:

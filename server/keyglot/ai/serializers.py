@@ -1,11 +1,14 @@
 from typing import Any
 
+import regex
 from rest_framework import serializers
 
 from keyglot.ai.languages import LANGUAGE_CHOICES
 from keyglot.ai.types import MAX_TEXT_LENGTH, Formality, Strength, Tone
 from keyglot.usage.models import Feature
 from keyglot.usage.serializers import LimitsSerializer
+
+VISIBLE_CHARACTER = regex.compile(r"[^\s\p{Cc}\p{Cf}]")
 
 
 class AiRequestSerializer(serializers.Serializer[Any]):
@@ -35,6 +38,11 @@ class AiRequestSerializer(serializers.Serializer[Any]):
         allow_null=True,
         help_text="For translate; auto if omitted.",
     )
+
+    def validate_text(self, text: str) -> str:
+        if not VISIBLE_CHARACTER.search(text):
+            raise serializers.ValidationError("This field may not be blank.")
+        return text
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["feature"] == Feature.TRANSLATE and not attrs.get("target_lang"):

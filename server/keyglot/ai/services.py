@@ -36,10 +36,10 @@ async def run_metered_request(user: User, request: AiRequest) -> AiResult:
         await database_sync_to_async(_admit_request)(request_id, user, request.feature)
         completion = await complete_request(request, deadline)
         quota = await database_sync_to_async(commit_request)(
-            reservation_id=request_id, user=user, feature=request.feature
+            request_id=request_id, user=user, feature=request.feature
         )
     except BaseException as error:
-        await database_sync_to_async(release_request)(request_id)
+        await database_sync_to_async(release_request)(request_id=request_id, user=user)
         if isinstance(error, ModelError):
             logger.warning("AI request %s (%s): %s", request_id, request.feature, error.reason)
         raise
@@ -63,4 +63,4 @@ async def complete_request(request: AiRequest, deadline: float) -> Completion:
 
 def _admit_request(request_id: UUID, user: User, feature: str) -> None:
     enforce_rate_limit("ai_account", user.pk)
-    reserve_request(reservation_id=request_id, user=user, feature=feature)
+    reserve_request(request_id=request_id, user=user, feature=feature)

@@ -1,10 +1,13 @@
 """Language-independent measures of a text, for checking a model's output against its input."""
 
 import re
-import unicodedata
+
+import regex
 
 # Links, e-mail addresses, @names and #tags are the same in every language.
 UNTRANSLATABLE_TOKEN = re.compile(r"(?:https?://|www\.|[@#])[!-~]+|(?<![!-~])[!-~]+@[!-~]+")
+# `re` has no class for combining marks, which Indic scripts write vowels with.
+WORD = regex.compile(r"\p{L}[\p{L}\p{M}]*")
 LIST_MARKER = re.compile(r"^[ \t]*(?:[-*•]|\d+[.)])[ \t]", re.MULTILINE)
 # Thai, kana and Han, which are written without spaces.
 UNSPACED_LETTER = re.compile(r"[\u0e01-\u0e2e\u3041-\u30ff\u4e00-\u9fff]")
@@ -16,11 +19,8 @@ MIN_SENTENCE_UNSPACED_LETTER_COUNT = 8
 
 
 def extract_words(text: str) -> list[str]:
-    """Returns the runs of letters and combining marks, outside links and handles."""
-    prose = UNTRANSLATABLE_TOKEN.sub(" ", text)
-    runs = "".join(char if unicodedata.category(char)[0] in "LM" else " " for char in prose).split()
-    # An emoji leaves a run of variation selectors.
-    return [run for run in runs if run[0].isalpha()]
+    """Returns the words outside links and handles."""
+    return WORD.findall(UNTRANSLATABLE_TOKEN.sub(" ", text))
 
 
 def is_too_short_to_detect(words: list[str]) -> bool:

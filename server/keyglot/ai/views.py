@@ -10,7 +10,7 @@ from keyglot.accounts.authentication import get_verified_user
 from keyglot.ai.serializers import AiRequestSerializer, AiResultSerializer
 from keyglot.ai.services import run_metered_request
 from keyglot.ai.types import AiRequest
-from keyglot.core.serializers import describe_errors, parse_body
+from keyglot.core.serializers import describe_errors, parse_body, serialize
 
 
 class AiView(APIView):  # type: ignore[misc]
@@ -36,4 +36,4 @@ class AiView(APIView):  # type: ignore[misc]
         user = get_verified_user(request)
         ai_request = AiRequest(**parse_body(AiRequestSerializer, request))
         result = await run_metered_request(user, ai_request)
-        return Response(AiResultSerializer(result).data)
+        return Response(serialize(AiResultSerializer, result))

@@ -7,7 +7,7 @@ from keyglot.accounts.authentication import get_verified_user
 from keyglot.billing.serializers import PurchaseRequestSerializer
 from keyglot.billing.services import redeem_purchase
 from keyglot.core.rate_limits import enforce_rate_limit
-from keyglot.core.serializers import describe_errors, parse_body
+from keyglot.core.serializers import describe_errors, parse_body, serialize
 from keyglot.usage.serializers import AccountStateSerializer
 
 
@@ -22,4 +22,4 @@ class PurchaseView(APIView):
         user = get_verified_user(request)
         body = parse_body(PurchaseRequestSerializer, request)
         enforce_rate_limit("purchase_account", user.pk)
-        return Response(AccountStateSerializer(redeem_purchase(user=user, **body)).data)
+        return Response(serialize(AccountStateSerializer, redeem_purchase(user=user, **body)))

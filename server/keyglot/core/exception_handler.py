@@ -4,6 +4,7 @@ from typing import Any
 
 from rest_framework import exceptions
 from rest_framework.response import Response
+from rest_framework.serializers import as_serializer_error
 
 from keyglot.core.errors import ApiError, ErrorCode
 
@@ -16,7 +17,8 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
             return _build_response(ApiError(ErrorCode.UNAUTHENTICATED))
         case exceptions.ValidationError():
             error = ApiError(ErrorCode.VALIDATION_FAILED)
-            return Response({**error.build_body(), "fields": exception.detail}, error.status)
+            fields = as_serializer_error(exception)
+            return Response({**error.build_body(), "fields": fields}, error.status)
         case exceptions.APIException():
             body = {"code": ErrorCode.INVALID_REQUEST.value, "message": str(exception.detail)}
             return Response(body, exception.status_code)

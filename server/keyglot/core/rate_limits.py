@@ -13,7 +13,7 @@ from keyglot.core.errors import ApiError, ErrorCode
 # The ORM has no upsert that increments.
 INCREMENT_SQL = """
     INSERT INTO core_ratelimitcounter AS counter (key, request_count, expires_at)
-    VALUES (%s, 1, now() + %s)
+    VALUES (%s, 1, now() + make_interval(secs => %s))
     ON CONFLICT (key) DO UPDATE SET
         request_count = CASE WHEN counter.expires_at > now()
             THEN counter.request_count + 1 ELSE 1 END,
@@ -29,7 +29,7 @@ def enforce_rate_limit(scope: str, subject: object) -> None:
     max_request_count, window = settings.RATE_LIMITS[scope]
     key = salted_hmac(scope, str(subject), algorithm="sha256").hexdigest()
     with connection.cursor() as cursor:
-        cursor.execute(INCREMENT_SQL, [key, window])
+        cursor.execute(INCREMENT_SQL, [key, window.total_seconds()])
         request_count, remaining_time = cursor.fetchone()
     if request_count > max_request_count:
         retry_after_seconds = math.ceil(remaining_time.total_seconds())

@@ -10,7 +10,6 @@ from django.utils import timezone
 from keyglot.accounts.codes import CODE_LIFETIME
 from keyglot.accounts.models import EmailCode, LoginSession
 from keyglot.core.models import RateLimitCounter
-from keyglot.usage.models import Reservation
 
 UNSENT_MAIL_LIFETIME = timedelta(days=7)
 BROKER_TABLE = "kombu_message"
@@ -20,7 +19,6 @@ BROKER_TABLE = "kombu_message"
 def purge_expired_rows() -> None:
     """Celery's own backend_cleanup task purges task results."""
     now = timezone.now()
-    Reservation.objects.filter(expires_at__lt=now).delete()
     RateLimitCounter.objects.filter(expires_at__lt=now).delete()
     EmailCode.objects.filter(sent_at__lt=now - CODE_LIFETIME).delete()
     EmailCode.objects.filter(sent_at=None, requested_at__lt=now - UNSENT_MAIL_LIFETIME).delete()

@@ -9,6 +9,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from keyglot.accounts.sessions import get_session_user, read_session_id
 from keyglot.core.errors import ApiError
+from keyglot.core.serializers import serialize
 from keyglot.live.notifications import get_group_name
 from keyglot.usage.quotas import get_quota
 from keyglot.usage.serializers import AccountStateSerializer
@@ -78,4 +79,4 @@ class AccountConsumer(AsyncWebsocketConsumer):
 
 def _read_state(session_id: str) -> dict[str, Any]:
     """Looks the session up again, so that a revoked one receives nothing more."""
-    return dict(AccountStateSerializer(get_quota(get_session_user(session_id))).data)
+    return serialize(AccountStateSerializer, get_quota(get_session_user(session_id)))

@@ -9,7 +9,7 @@ logger = logging.getLogger(__name__)
 RECONNECT_DELAY_SECONDS = 1
 
 
-class ReconnectingChannelLayer(PostgresChannelLayer):
+class ReconnectingChannelLayer(PostgresChannelLayer):  # type: ignore[misc]
     """Keeps exactly one listener connected.
 
     The base class never reconnects, and starts a listener for each socket that opens before the

@@ -40,6 +40,8 @@ class Quota(models.Model):
     grammar_used = models.PositiveIntegerField(default=0)
     rewrite_used = models.PositiveIntegerField(default=0)
     ask_used = models.PositiveIntegerField(default=0)
+    # The requests that wait for the model, as {request id: {"feature", "expires_at"}}.
+    reservations = models.JSONField(default=dict, editable=False)
 
     class Meta:
         verbose_name = "plan and usage"
@@ -78,7 +80,12 @@ class Quota(models.Model):
         self._start_period(0)
 
     def advance_to(self, now: datetime) -> None:
-        """Applies a lapsed plan and elapsed periods, without saving."""
+        """Applies expired reservations, a lapsed plan and elapsed periods, without saving."""
+        self.reservations = {
+            request_id: entry
+            for request_id, entry in self.reservations.items()
+            if entry["expires_at"] > now.timestamp()
+        }
         if self.plan_expires_at is not None and self.plan_expires_at <= now:
             self.start_plan(Plan.FREE, started_at=self.plan_expires_at, expires_at=None)
         while self.resets_at <= now:
@@ -88,15 +95,3 @@ class Quota(models.Model):
         self.period_index = period_index
         for feature in Feature.values:
             self.set_used(feature, 0)
-
-
-class Reservation(models.Model):
-    """One unit of quota, held while its request waits for the model."""
-
-    id = models.UUIDField(primary_key=True)
-    quota = models.ForeignKey(Quota, on_delete=models.CASCADE)
-    feature = models.CharField(max_length=16, choices=Feature.choices)
-    expires_at = models.DateTimeField()
-
-    def __str__(self) -> str:
-        return str(self.id)

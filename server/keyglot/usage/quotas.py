@@ -1,22 +1,21 @@
 """Quota accounting: reserve before the model call, then commit or release.
 
-Reservations keep concurrent requests within the limit. They expire by the database's clock, so
-those of a killed worker return by themselves.
+Reservations keep concurrent requests within the limit. They expire, so those of a killed worker
+return by themselves. Only a reservation that is still in the row can be committed, so the limit
+also holds when the workers' clocks differ.
 """
 
-from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
-from django.db.models.functions import Now
 from django.utils import timezone
 
 from keyglot.accounts.models import User
 from keyglot.core.errors import ApiError, ErrorCode
-from keyglot.usage.models import Quota, Reservation
+from keyglot.usage.models import Quota
 
-RESERVATION_LIFETIME = timedelta(seconds=30)
+RESERVATION_LIFETIME_SECONDS = 30
 
 
 def get_quota(user: User) -> Quota:
@@ -29,31 +28,34 @@ def lock_quota(user: User) -> Quota:
 
 
 @transaction.atomic
-def reserve_request(*, reservation_id: UUID, user: User, feature: str) -> None:
+def reserve_request(*, request_id: UUID, user: User, feature: str) -> None:
     quota = lock_quota(user)
-    reservations = Reservation.objects.filter(quota=quota, feature=feature, expires_at__gt=Now())
-    if reservations.count() >= quota.get_remaining(feature):
+    reserved_count = sum(entry["feature"] == feature for entry in quota.reservations.values())
+    if reserved_count >= quota.get_remaining(feature):
         raise ApiError(ErrorCode.QUOTA_EXCEEDED)
-    Reservation.objects.create(
-        id=reservation_id, quota=quota, feature=feature, expires_at=Now() + RESERVATION_LIFETIME
-    )
+    expires_at = timezone.now().timestamp() + RESERVATION_LIFETIME_SECONDS
+    quota.reservations[str(request_id)] = {"feature": feature, "expires_at": expires_at}
+    quota.save(update_fields=["reservations"])
 
 
 @transaction.atomic
-def commit_request(*, reservation_id: UUID, user: User, feature: str) -> Quota:
+def commit_request(*, request_id: UUID, user: User, feature: str) -> Quota:
     """Counts the request in the current period, unless its reservation has expired."""
     quota = lock_quota(user)
-    deleted_count, _ = Reservation.objects.filter(pk=reservation_id, expires_at__gt=Now()).delete()
-    if not deleted_count:
+    if not quota.reservations.pop(str(request_id), None):
         raise ApiError(ErrorCode.MODEL_TIMEOUT)
     # The plan can have lapsed or changed since the reservation.
-    quota.set_used(feature, min(quota.get_used(feature) + 1, quota.limits[feature]))
+    if quota.get_remaining(feature):
+        quota.set_used(feature, quota.get_used(feature) + 1)
     quota.save()
     return quota
 
 
-def release_request(reservation_id: UUID) -> None:
-    Reservation.objects.filter(pk=reservation_id).delete()
+@transaction.atomic
+def release_request(*, request_id: UUID, user: User) -> None:
+    quota = lock_quota(user)
+    if quota.reservations.pop(str(request_id), None):
+        quota.save(update_fields=["reservations"])
 
 
 def _read_current_quota(quotas: QuerySet[Quota], user: User) -> Quota:

@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from keyglot.accounts.authentication import get_user
-from keyglot.core.serializers import describe_errors
+from keyglot.core.serializers import describe_errors, serialize
 from keyglot.usage.quotas import get_quota
 from keyglot.usage.serializers import UsageSerializer
 
@@ -15,4 +15,4 @@ class UsageView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Returns the plan, with the used counts and limits of the current period."""
-        return Response(UsageSerializer(get_quota(get_user(request))).data)
+        return Response(serialize(UsageSerializer, get_quota(get_user(request))))
