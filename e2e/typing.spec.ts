@@ -12,7 +12,9 @@ test('acceptance 8: typing and predictions work in airplane mode, and AI buttons
 
   await keyboard.type('Thank ');
   await keyboard.getButton('you').tap();
-  await keyboard.root.getByRole('button', { name: /^Grammar/ }).tap({ force: true });
+  await keyboard.root
+    .getByRole('button', { name: /^Grammar/ })
+    .tap({ force: true });
 
   await expect(phone.messageField).toHaveValue('Thank you ');
   await expect(keyboard.root.getByRole('alert')).toContainText('Offline');

@@ -19,6 +19,7 @@ for (const theme of THEME_NAMES) {
 
 test('keys under a finger', async ({ page, phone, keyboard }) => {
   await phone.openChat('See you next week');
+  await keyboard.getButton('weekend').waitFor();
   const fingers = await Fingers.attach(page);
   await fingers.press(0, keyboard.getKey('backspace'));
   await fingers.slide(0, -70);
@@ -34,8 +35,8 @@ test('keys on each layer', async ({ phone, keyboard }) => {
   await keyboard.getButton('I').waitFor();
   await phone.saveScreenshot('keys-shift');
   await keyboard.type('Fancy pizza');
-  await keyboard.getKey('shift').dblclick();
-  await phone.saveScreenshot('keys-caps-lock-and-emoji');
+  await keyboard.pressKey('shift');
+  await phone.saveScreenshot('keys-emoji-suggestion');
   await keyboard.pressKey('symbols');
   await phone.saveScreenshot('keys-symbols');
   await keyboard.pressKey('symbolsPage');

@@ -1,34 +1,21 @@
-import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core/core';
-import { capitalizeWord } from '../languages/casing';
-import type { TypingLanguageCode } from '../languages/language-table';
-import { usesSpaces } from '../languages/scripts';
 import type { KeyPoint } from '../prediction/types';
 import type { EditorInfo } from '../services/editor';
 import type { ReadonlyStore } from '../services/store';
 import { type BufferTarget, createBufferTarget } from './buffer-target';
 import { isCapitalDue } from './capitalization';
-import {
-  type FieldTraits,
-  getBufferTraits,
-  getHostTraits,
-} from './field-traits';
+import { getBufferTraits, getHostTraits } from './field-traits';
 import { createHostTarget } from './host-target';
+import type { InputState } from './input-state';
+import { learnText } from './learning';
+import { setIfChanged } from './set-if-changed';
 import { createSuggester, type Suggestion } from './suggestions';
 import type { TextBuffer } from './text-buffer';
 import type { PanelEditor } from './types';
-import {
-  createLanguageSelector,
-  listSuggestionLanguages,
-} from './typing-language';
+import { createLanguageSelector } from './typing-language';
 import { createTypingSession } from './typing-session';
-import { getTrailingTokens } from './words';
-
-export interface InputState {
-  traits: FieldTraits;
-  language: TypingLanguageCode;
-}
+import { getDeletableWords } from './words';
 
 /** Types into the host field or the focused buffer. Every edit is sent before the call returns. */
 export interface EditorController extends PanelEditor {
@@ -57,7 +44,6 @@ export function createEditorController(core: Core): EditorController {
   const hostEditListeners = new Set<() => void>();
   const focusedBuffer = createStore<TextBuffer | null>(() => null);
   const isAutoShifted = createStore(() => false);
-  const suggestions = createStore<readonly Suggestion[]>(() => []);
   let host = connectHost(services.editor.info.getState());
   let bufferTarget: BufferTarget | null = null;
   const input = createStore(resolveInput);
@@ -69,16 +55,20 @@ export function createEditorController(core: Core): EditorController {
   }
 
   function connectHost(info: EditorInfo | null) {
-    return createHostTarget(services.editor, info, wasPredicted => {
-      if (!wasPredicted) {
-        notifyHostEdit();
+    return createHostTarget(services.editor, info, wasPredicted =>
+      wasPredicted ? publishContext() : followHostChange(),
+    );
+  }
+
+  function followHostChange(): void {
+    if (bufferTarget === null) {
+      const { before, after, isReliable } = host.getContext();
+      if (isReliable && before + after === '') {
+        session.finishMessage();
       }
-      if (wasPredicted || bufferTarget !== null) {
-        publishContext();
-      } else {
-        resetSession();
-      }
-    });
+      resetSession();
+    }
+    notifyHostEdit();
   }
 
   function resolveInput(): InputState {
@@ -89,40 +79,24 @@ export function createEditorController(core: Core): EditorController {
   }
 
   function createSession() {
-    const { traits, language } = input.getState();
+    const sessionInput = input.getState();
     return createTypingSession({
       target: getTarget(),
-      language,
-      isProse: traits.isProse,
+      language: sessionInput.language,
+      isProse: sessionInput.traits.isProse,
       findCorrection: suggester.findCorrection,
       rejectCorrection: suggester.rejectCorrection,
-      recordUse(use) {
-        // Without spaces, a run of letters is a phrase rather than a word.
-        const isLearnable = !traits.isProtected && usesSpaces(language);
-        if (isLearnable && settings.getState().learning) {
-          vocabulary.recordUse({ ...use, language });
-        }
-      },
+      learnText: (...use) => learnText(core, sessionInput, ...use),
     });
   }
 
   function updateSuggestions(): void {
     isUpdateScheduled = false;
-    const word = session.getCurrentWord();
-    const { language } = input.getState();
-    const next = (word ? suggester.listSuggestions(word, language) : []).map(
-      item =>
-        item.kind === 'nextWord' && isAutoShifted.getState()
-          ? { ...item, text: capitalizeWord(item.text, language) }
-          : item,
+    suggester.update(
+      session.getCurrentWord(),
+      input.getState().language,
+      isAutoShifted.getState(),
     );
-    const previous = suggestions.getState();
-    if (
-      next.length !== previous.length ||
-      next.some((item, index) => !shallow(item, previous[index]))
-    ) {
-      suggestions.setState(next, true);
-    }
   }
 
   /** The next key needs the shift state at once; suggestions wait until this key is handled. */
@@ -157,7 +131,7 @@ export function createEditorController(core: Core): EditorController {
   function restartSession(): void {
     session.reset();
     suggester.clearCache();
-    input.setState(resolveInput());
+    setIfChanged(input, resolveInput());
     session = createSession();
     publishContext();
   }
@@ -192,6 +166,7 @@ export function createEditorController(core: Core): EditorController {
       return;
     }
     // An action cannot be reverted, so it takes the text as the user sees it, uncorrected.
+    session.finishMessage();
     const buffer = focusedBuffer.getState();
     if (buffer) {
       buffer.onSubmit?.();
@@ -201,21 +176,18 @@ export function createEditorController(core: Core): EditorController {
     } else {
       host.performAction(enterAction.actionId);
     }
-    resetSession();
+    publishContext();
   }
 
   function getWordsBeforeCursor(wordCount: number): string {
-    const { before, hasSelection, isReliable, isTruncated } =
-      getTarget().getContext();
-    const text = getTrailingTokens(before, wordCount);
-    const isCutOff = isTruncated && text === before;
-    if (isCutOff && wordCount > 1) {
-      return getWordsBeforeCursor(wordCount - 1);
-    }
-    return isReliable && !hasSelection && !isCutOff ? text : '';
+    return getDeletableWords(getTarget().getContext(), wordCount);
   }
 
   services.editor.info.subscribe(info => {
+    // Many apps clear a sent message by restarting input.
+    if (info?.isRestart && info.initialSelectionEnd === 0) {
+      session.finishMessage();
+    }
     host.dispose();
     host = connectHost(info);
     if (!info?.isRestart) {
@@ -246,7 +218,7 @@ export function createEditorController(core: Core): EditorController {
   return {
     input,
     isAutoShifted,
-    suggestions,
+    suggestions: suggester.suggestions,
     focusedBuffer,
     focusBuffer,
     typeText,
@@ -282,7 +254,8 @@ export function createEditorController(core: Core): EditorController {
     },
     replaceHostText(expected, text) {
       const result = host.replaceAroundCursor(expected, text);
-      resetSession();
+      session.finishMessage();
+      publishContext();
       return result;
     },
     switchLanguage() {
@@ -290,11 +263,7 @@ export function createEditorController(core: Core): EditorController {
       followLanguage();
     },
     async loadSuggestions(keyCenters) {
-      const languages = listSuggestionLanguages(
-        input.getState().language,
-        settings.getState().typingLanguages,
-      );
-      await suggester.load(languages, keyCenters);
+      await suggester.load(input.getState().language, keyCenters);
       publishContext();
     },
     onHostEdit(listener) {

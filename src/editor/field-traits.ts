@@ -14,6 +14,7 @@ import {
 } from './protected-field';
 import type { TextBuffer } from './text-buffer';
 
+/** `decimal` also serves a signed integer, which needs its minus key. */
 export type NumericKind = 'number' | 'decimal' | 'phone' | 'pin' | 'date';
 
 export type FieldKind = 'text' | 'email' | 'url' | NumericKind;
@@ -43,8 +44,7 @@ export interface FieldTraits {
   enterAction: EnterAction;
   capitalization: CapitalizationMode;
   isPassword: boolean;
-  /** A number field that accepts a minus sign. */
-  isSigned: boolean;
+
   /** Suggestions, corrections and punctuation shortcuts apply. */
   isProse: boolean;
   /** Nothing typed here is learned. */
@@ -60,7 +60,10 @@ function getKind(info: EditorInfo): FieldKind {
       if (isPasswordField(info)) {
         return 'pin';
       }
-      return info.inputType & INPUT_FLAG.numberDecimal ? 'decimal' : 'number';
+      return info.inputType &
+        (INPUT_FLAG.numberDecimal | INPUT_FLAG.numberSigned)
+        ? 'decimal'
+        : 'number';
     case INPUT_CLASS.phone:
       return 'phone';
     case INPUT_CLASS.dateTime:
@@ -108,7 +111,7 @@ const UNBOUND_TRAITS: FieldTraits = {
   enterAction: { name: 'enter' },
   capitalization: 'none',
   isPassword: false,
-  isSigned: false,
+
   isProse: false,
   isProtected: false,
   prefersLatin: false,
@@ -126,9 +129,6 @@ export function getHostTraits(info: EditorInfo | null): FieldTraits {
     enterAction: getEnterAction(info),
     capitalization: isPlainText ? getCapitalization(info) : 'none',
     isPassword,
-    isSigned:
-      (kind === 'number' || kind === 'decimal') &&
-      (info.inputType & INPUT_FLAG.numberSigned) !== 0,
     isProse: isPlainText && !(info.inputType & INPUT_FLAG.noSuggestions),
     isProtected: isProtectedField(info),
     prefersLatin: !isPlainText,

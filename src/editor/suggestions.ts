@@ -1,6 +1,9 @@
+import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core/core';
 import { findEmojiForWord } from '../emoji/find-emoji-for-word';
+import { capitalizeWord } from '../languages/casing';
 import type { TypingLanguageCode } from '../languages/language-table';
+import { getScript } from '../languages/scripts';
 import { createPredictor } from '../prediction/predictor';
 import type {
   KeyPoint,
@@ -8,6 +11,7 @@ import type {
   PredictionInput,
   Predictor,
 } from '../prediction/types';
+import { setIfChanged } from './set-if-changed';
 import type { CurrentWord } from './typing-session';
 import { isAtTokenStart } from './words';
 
@@ -23,18 +27,25 @@ const NO_PREDICTION: Prediction = { candidates: [], correction: null };
 
 /** Applies the user's settings and rejections to the predictor, which it creates on first use. */
 export function createSuggester({ services, settings, vocabulary }: Core) {
+  const suggestions = createStore<readonly Suggestion[]>(() => []);
+  const rejectedWords = new Set<string>();
   let predictor: Predictor | null = null;
   let cached: { input: PredictionInput; prediction: Prediction } | null = null;
-  const rejectedWords = new Set<string>();
 
-  /** Space finds its correction here, computed after the previous key was committed. */
+  function runPredictor(input: PredictionInput): Prediction {
+    try {
+      return predictor?.predict(input) ?? NO_PREDICTION;
+    } catch {
+      // A damaged dictionary must cost the user suggestions, not the Space key.
+      return NO_PREDICTION;
+    }
+  }
+
+  /** Space finds its correction in the cache, computed after the previous key was committed. */
   function predict({ context, typed, taps }: PredictionInput): Prediction {
     if (cached?.input.typed !== typed || cached.input.context !== context) {
       const input = { context, typed, taps };
-      cached = {
-        input,
-        prediction: predictor?.predict(input) ?? NO_PREDICTION,
-      };
+      cached = { input, prediction: runPredictor(input) };
     }
     return cached.prediction;
   }
@@ -46,34 +57,48 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
       : null;
   }
 
-  /** Best first, then the word's emoji if it has one. */
-  function listSuggestions(
+  function listNextWords(word: CurrentWord): string[] {
+    return settings.getState().prediction && isAtTokenStart(word.context)
+      ? predict(word).candidates.slice(0, CANDIDATE_COUNT)
+      : [];
+  }
+
+  function listReplacements(
     word: CurrentWord,
     language: TypingLanguageCode,
   ): Suggestion[] {
-    const { context, typed, isOwnWord } = word;
-    if (
-      typed === '' &&
-      !(settings.getState().prediction && isAtTokenStart(context))
-    ) {
-      return [];
-    }
-    const correction = isOwnWord ? findCorrection(word) : null;
-    const kind = typed === '' ? 'nextWord' : 'candidate';
-    const suggestions = predict(word)
+    const correction = word.isOwnWord ? findCorrection(word) : null;
+    const items = predict(word)
       .candidates.filter(text => text !== correction)
-      .map((text): Suggestion => ({ text, kind }));
+      .map((text): Suggestion => ({ text, kind: 'candidate' }));
     if (correction !== null) {
-      suggestions.unshift(
+      items.unshift(
         { text: correction, kind: 'correction' },
-        { text: typed, kind: 'typed' },
+        { text: word.typed, kind: 'typed' },
       );
     }
-    const emoji = typed === '' ? null : findEmojiForWord(typed, language);
+    const emoji = findEmojiForWord(word.typed, language);
     return [
-      ...suggestions.slice(0, CANDIDATE_COUNT),
-      ...(emoji ? [{ text: emoji, kind: 'emoji' as const }] : []),
+      ...items.slice(0, CANDIDATE_COUNT),
+      ...(emoji ? [{ text: emoji, kind: 'emoji' } as const] : []),
     ];
+  }
+
+  function update(
+    word: CurrentWord | null,
+    language: TypingLanguageCode,
+    isCapitalized: boolean,
+  ): void {
+    let items: Suggestion[] = [];
+    if (word?.typed === '') {
+      items = listNextWords(word).map(text => ({
+        text: isCapitalized ? capitalizeWord(text, language) : text,
+        kind: 'nextWord',
+      }));
+    } else if (word) {
+      items = listReplacements(word, language);
+    }
+    setIfChanged(suggestions, items);
   }
 
   function clearCache(): void {
@@ -82,22 +107,28 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
 
   /** Typing goes on without a part that fails to load, and the next call retries it. */
   async function load(
-    languages: readonly TypingLanguageCode[],
+    language: TypingLanguageCode,
     keyCenters: ReadonlyMap<string, KeyPoint>,
   ): Promise<void> {
+    const relatedLanguages = settings
+      .getState()
+      .typingLanguages.filter(
+        code => code !== language && getScript(code) === getScript(language),
+      );
     predictor ??= createPredictor(services.dictionaries, vocabulary);
     await Promise.allSettled([
-      predictor.setLanguages(languages, keyCenters),
+      predictor.setLanguages([language, ...relatedLanguages], keyCenters),
       vocabulary.load(),
     ]);
     clearCache();
   }
 
   return {
+    suggestions,
     load,
+    update,
     clearCache,
     findCorrection,
-    listSuggestions,
     rejectCorrection(typed: string): void {
       rejectedWords.add(typed.toLowerCase());
     },

@@ -65,16 +65,3 @@ export function createLanguageSelector({
     },
   };
 }
-
-/** `language` first, then the enabled languages that share its script. */
-export function listSuggestionLanguages(
-  language: TypingLanguageCode,
-  enabledLanguages: readonly TypingLanguageCode[],
-): TypingLanguageCode[] {
-  return [
-    language,
-    ...enabledLanguages.filter(
-      code => code !== language && getScript(code) === getScript(language),
-    ),
-  ];
-}

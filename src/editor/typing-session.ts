@@ -5,10 +5,14 @@ import type {
   KeyPoint,
   PredictionInput,
   WordSource,
-  WordUse,
 } from '../prediction/types';
-import { getBackspaceUnit } from './graphemes';
 import type { TextTarget } from './text-target';
+import {
+  appendTypedText,
+  deleteTypedText,
+  NO_TYPED_TEXT,
+  withoutTaps,
+} from './typed-text';
 import {
   dropSuffix,
   getTrailingWord,
@@ -32,7 +36,8 @@ export interface TypingSessionOptions {
   findCorrection(input: PredictionInput): string | null;
   /** The user chose `typed` over its correction. */
   rejectCorrection(typed: string): void;
-  recordUse(use: WordUse): void;
+  /** The user has kept `text`, which follows `context`. */
+  learnText(text: string, context: string, source: WordSource): void;
 }
 
 /** The word before the cursor. */
@@ -44,22 +49,20 @@ export interface CurrentWord extends PredictionInput {
 /** A word that the previous key ended. The next key may still revert it or join it to an address. */
 interface FinishedWord {
   word: CurrentWord;
+  /** What the field holds for the word. */
   text: string;
   terminator: string;
   source: WordSource;
 }
 
-export type TypingSession = ReturnType<typeof createTypingSession>;
-
 /** Turns keys into edits of one target in one language. */
 export function createTypingSession(options: TypingSessionOptions) {
   const { target, language, isProse } = options;
   const { composer, period } = getLetterLayout(language);
-  /** The word characters typed since the last separator or foreign edit. */
-  let typed = '';
-  let taps: readonly (KeyPoint | null)[] = [];
+  let typed = NO_TYPED_TEXT;
   let finishedWord: FinishedWord | null = null;
-  let lastOwnWord: string | null = null;
+  /** The current word after the last key. It outlives the text when the host sends a message. */
+  let openWord: CurrentWord | null = null;
   let lastSpaceTime = -Infinity;
 
   /** Null where a word cannot be replaced: unknown text, a selection, or inside a word. */
@@ -75,113 +78,73 @@ export function createTypingSession(options: TypingSessionOptions) {
     }
     const word = getTrailingWord(before);
     const context = dropSuffix(before, word.length);
-    const isTyped = word === typed;
+    const isTyped = word === typed.text;
     return {
       context,
       typed: word,
-      taps: isTyped ? taps : Array.from(word, () => null),
+      taps: (isTyped ? typed : withoutTaps(word)).taps,
       isOwnWord: isTyped && isPlainWord(word) && isAtTokenStart(context),
     };
   }
 
-  function setTyped(text: string, textTaps?: typeof taps): void {
-    typed = text;
-    taps = textTaps ?? Array.from(text, () => null);
-  }
-
   /** Learns the finished word, now that the user has moved on from it. */
   function confirmFinishedWord(): void {
-    if (finishedWord === null) {
-      return;
+    if (finishedWord !== null) {
+      const { word, text, source } = finishedWord;
+      finishedWord = null;
+      options.learnText(text, word.context, source);
     }
-    const { word, text, source } = finishedWord;
-    finishedWord = null;
-    const isAfterOwnWord =
-      lastOwnWord !== null && word.context.endsWith(`${lastOwnWord} `);
-    let previousWord = isAfterOwnWord ? lastOwnWord : null;
-    for (const part of text.split(' ')) {
-      options.recordUse({ word: part, previousWord, source });
-      previousWord = part;
-    }
-    lastOwnWord = previousWord;
   }
 
-  /** Rewrites `typed` as `nextTyped`, touching only the part that differs. */
-  function recompose(nextTyped: string, fallbackText: string): void {
-    let length = 0;
-    while (length < typed.length && typed[length] === nextTyped[length]) {
-      length += 1;
-    }
-    const removedText = typed.slice(length);
-    const insertedText = nextTyped.slice(length);
-    if (removedText === '') {
-      target.insert(insertedText);
-    } else if (insertedText === '') {
-      target.remove(removedText);
-    } else {
-      target.replace(removedText, insertedText, fallbackText);
-    }
-    setTyped(nextTyped);
+  /** Forgets the word in progress, as after an edit or a cursor move that no key made. */
+  function reset(): void {
+    confirmFinishedWord();
+    typed = NO_TYPED_TEXT;
+    openWord = null;
+    lastSpaceTime = -Infinity;
   }
 
-  function typeWordCharacter(text: string, tap: KeyPoint | null): void {
-    if (composer) {
-      recompose(composer.appendInput(typed, text), text);
-      return;
-    }
-    target.insert(text);
-    const textTaps = text.length === 1 ? [tap] : Array.from(text, () => null);
-    setTyped(typed + text, [...taps, ...textTaps]);
-  }
-
-  function typeSeparator(separator: string): void {
-    const word = WORD_TERMINATORS.includes(separator) ? getCurrentWord() : null;
+  function typeSeparator(terminator: string): void {
+    const word = WORD_TERMINATORS.includes(terminator)
+      ? getCurrentWord()
+      : null;
     const correction = word?.isOwnWord ? options.findCorrection(word) : null;
     if (correction === null) {
-      target.insert(separator);
+      target.insert(terminator);
     } else {
-      target.replace(typed, correction + separator, separator);
+      target.replace(typed.text, correction + terminator, terminator);
     }
-    confirmFinishedWord();
+    reset();
     if (word?.isOwnWord) {
-      const text = correction ?? typed;
-      finishedWord = { word, text, terminator: separator, source: 'typed' };
+      const text = correction ?? word.typed;
+      finishedWord = { word, text, terminator, source: 'typed' };
     }
-    setTyped('');
   }
 
-  /** Restores and does not learn a word that `text` turns into the start of an address. */
-  function joinAddress(text: string): void {
+  /** Restores and does not learn a word that `input` turns into the start of an address. */
+  function joinAddress(input: string): void {
     if (
       finishedWord?.source === 'typed' &&
       ADDRESS_SEPARATORS.includes(finishedWord.terminator) &&
-      ADDRESS_CHARACTER.test(text)
+      ADDRESS_CHARACTER.test(input)
     ) {
-      const { word, text: committedText, terminator } = finishedWord;
+      const { word, text, terminator } = finishedWord;
       finishedWord = null;
-      if (committedText !== word.typed) {
-        target.replace(committedText + terminator, word.typed + terminator, '');
+      if (text !== word.typed) {
+        target.replace(text + terminator, word.typed + terminator, '');
       }
     }
   }
 
-  /** Handles `text` after the space that a candidate brought. False when it is an ordinary key. */
-  function absorbAutomaticSpace(text: string): boolean {
-    if (
-      finishedWord?.source !== 'accepted' ||
-      finishedWord.terminator !== ' '
-    ) {
-      return false;
-    }
+  function isAfterAutomaticSpace(): boolean {
+    return (
+      finishedWord?.source === 'accepted' && finishedWord.terminator === ' '
+    );
+  }
+
+  function isTightPunctuation(input: string): boolean {
     // French sets a space before `!` and `?`.
-    const tightPunctuation = language === 'fr' ? '.,' : '.,!?،؟۔।';
-    if (tightPunctuation.includes(text)) {
-      target.replace(' ', text, text);
-    } else if (text !== ' ') {
-      return false;
-    }
-    confirmFinishedWord();
-    return true;
+    return (language === 'fr' ? '.,' : '.,!?،؟۔।').includes(input);
   }
 
   function isDoubleSpace(): boolean {
@@ -195,55 +158,44 @@ export function createTypingSession(options: TypingSessionOptions) {
     );
   }
 
-  function typeText(text: string, tap: KeyPoint | null): void {
-    joinAddress(text);
-    // An apostrophe before a word is a quotation mark.
-    if (startsWithWordCharacter(getTrailingWord(typed + text))) {
-      typeWordCharacter(text, tap);
+  function typeText(input: string, tap: KeyPoint | null): void {
+    joinAddress(input);
+    // An apostrophe continues a word, but before one it is a quotation mark.
+    if (getTrailingWord(typed.text + input) === typed.text + input) {
+      typed = appendTypedText(target, composer, typed, input, tap);
       confirmFinishedWord();
-    } else if (text === ' ' && isDoubleSpace()) {
+      openWord = getCurrentWord();
+    } else if (input === ' ' && isDoubleSpace()) {
       target.replace(' ', `${period.text} `, ' ');
-      confirmFinishedWord();
-    } else if (!absorbAutomaticSpace(text)) {
-      typeSeparator(text);
-    }
-    lastSpaceTime = text === ' ' ? Date.now() : -Infinity;
-  }
-
-  function deleteCharacter(): void {
-    const { before, hasSelection, isReliable, isTruncated } =
-      target.getContext();
-    const unit = getBackspaceUnit(before);
-    // A unit that fills a truncated context may be the end of a longer grapheme.
-    if (!isReliable || unit === '' || (isTruncated && unit === before)) {
-      target.sendDelete();
-    } else if (hasSelection) {
-      target.insert('');
+      reset();
+    } else if (input === ' ' && isAfterAutomaticSpace()) {
+      reset();
+    } else if (isTightPunctuation(input) && isAfterAutomaticSpace()) {
+      target.replace(' ', input, input);
+      reset();
     } else {
-      target.remove(unit);
+      typeSeparator(input);
     }
-    const remainingText = dropSuffix(typed, unit.length);
-    setTyped(remainingText, taps.slice(0, remainingText.length));
+    lastSpaceTime = input === ' ' ? Date.now() : -Infinity;
   }
 
   function deleteBackward(): void {
     const finished = finishedWord;
     finishedWord = null;
     lastSpaceTime = -Infinity;
-    if (finished?.source === 'typed' && finished.text !== finished.word.typed) {
+    if (finished?.source === 'typed') {
       const { word, text, terminator } = finished;
-      target.replace(text + terminator, word.typed, '');
-      options.rejectCorrection(word.typed);
-      setTyped(word.typed, word.taps);
-    } else if (composer && typed !== '') {
-      recompose(composer.removeInput(typed), '');
-    } else {
-      deleteCharacter();
-      if (finished?.terminator && !composer) {
-        const isUnchanged = finished.text === finished.word.typed;
-        setTyped(finished.text, isUnchanged ? finished.word.taps : undefined);
+      if (text === word.typed) {
+        target.remove(terminator);
+      } else {
+        target.replace(text + terminator, word.typed, '');
+        options.rejectCorrection(word.typed);
       }
+      typed = { text: word.typed, taps: word.taps };
+    } else {
+      typed = deleteTypedText(target, composer, typed);
     }
+    openWord = getCurrentWord();
   }
 
   /** Replaces the current word with `text` and a space. */
@@ -259,24 +211,27 @@ export function createTypingSession(options: TypingSessionOptions) {
     } else {
       target.replace(word.typed, text + terminator, '');
     }
-    confirmFinishedWord();
+    reset();
     if (text === word.typed) {
       options.rejectCorrection(text);
     }
-    if (isPlainWord(text)) {
-      finishedWord = { word, text, terminator, source: 'accepted' };
+    finishedWord = { word, text, terminator, source: 'accepted' };
+  }
+
+  /** Like `reset`, and learns the last word too, unless it looks like a typing error. */
+  function finishMessage(): void {
+    if (openWord?.isOwnWord && options.findCorrection(openWord) === null) {
+      options.learnText(openWord.typed, openWord.context, 'typed');
     }
-    setTyped('');
-    lastSpaceTime = -Infinity;
+    reset();
   }
 
-  /** Forgets the word in progress, after an edit or a cursor move that no key of it made. */
-  function reset(): void {
-    confirmFinishedWord();
-    setTyped('');
-    lastOwnWord = null;
-    lastSpaceTime = -Infinity;
-  }
-
-  return { getCurrentWord, typeText, deleteBackward, acceptCandidate, reset };
+  return {
+    getCurrentWord,
+    typeText,
+    deleteBackward,
+    acceptCandidate,
+    finishMessage,
+    reset,
+  };
 }

@@ -1,3 +1,5 @@
+import type { CursorContext } from './text-target';
+
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}'’·׳״\u200c\u200d]/u;
 const LETTER = /\p{L}/u;
 const DIGIT = /\p{N}/u;
@@ -59,12 +61,23 @@ export function isPlainWord(word: string): boolean {
   );
 }
 
-/** The last `wordCount` tokens of `text`, each with the whitespace after it. */
-export function getTrailingTokens(text: string, wordCount: number): string {
-  let head = text;
-  for (let index = 0; index < wordCount && head !== ''; index += 1) {
-    head = head.trimEnd();
-    head = dropSuffix(head, getTrailingToken(head).length);
+/** Up to `wordCount` whole tokens before the cursor, each with the whitespace after it. */
+export function getDeletableWords(
+  { before, hasSelection, isReliable, isTruncated }: CursorContext,
+  wordCount: number,
+): string {
+  if (!isReliable || hasSelection) {
+    return '';
   }
-  return text.slice(head.length);
+  let head = before;
+  for (let index = 0; index < wordCount; index += 1) {
+    const trimmedHead = head.trimEnd();
+    const nextHead = dropSuffix(
+      trimmedHead,
+      getTrailingToken(trimmedHead).length,
+    );
+    // The first token of a truncated context may be incomplete.
+    head = nextHead === '' && isTruncated ? head : nextHead;
+  }
+  return before.slice(head.length);
 }

@@ -58,7 +58,9 @@ export function KeyboardBody() {
 
   return (
     <>
-      <Toolbar />
+      <ErrorBoundary fallback={null} resetKeys={[panelId]}>
+        <Toolbar />
+      </ErrorBoundary>
       <View
         className="shrink"
         style={areKeysVisible ? undefined : { height: panelHeight }}
@@ -77,11 +79,13 @@ export function KeyboardBody() {
           {currentNotice ? (
             <NoticeBar notice={currentNotice} />
           ) : (
-            <AiActionStrip>
-              <PasteChip>
-                <SuggestionStrip />
-              </PasteChip>
-            </AiActionStrip>
+            <ErrorBoundary fallback={null} resetKeys={[panelId]}>
+              <AiActionStrip>
+                <PasteChip>
+                  <SuggestionStrip />
+                </PasteChip>
+              </AiActionStrip>
+            </ErrorBoundary>
           )}
         </View>
       )}

@@ -5,8 +5,8 @@ import { useCore } from '../core/CoreProvider';
 import { t } from '../i18n';
 import { getTypingLanguage } from '../settings/settings';
 import { getTextLayout } from './keys/key-layout';
-import { getCellStyle, getKeyFontSize } from './keys/key-styles';
-import { type KeyAppearance, KeyCap } from './keys/KeyCap';
+import { getCellStyle, getKeyAppearance } from './keys/key-styles';
+import { KeyCap } from './keys/KeyCap';
 import { computeMetrics, getGridHeight } from './metrics';
 
 const UPRIGHT_SCREEN_HEIGHT = 800;
@@ -22,12 +22,9 @@ export function KeyboardPreview() {
     computeMetrics(width, UPRIGHT_SCREEN_HEIGHT, heightPct),
     rowCount,
   );
-  const appearance: KeyAppearance = {
-    shift: 'off',
-    enterAction: { name: 'lineBreak' },
-    fontSize: getKeyFontSize(layout, { width, height }),
-    isNumberPad: false,
-  };
+  const appearance = getKeyAppearance(layout, { width, height }, 'off', {
+    name: 'lineBreak',
+  });
   return (
     <View
       accessible

@@ -15,6 +15,7 @@ import { type Glyph, Icon } from '../../components/Icon';
 import type { EnterAction } from '../../editor/field-traits';
 import { useTheme } from '../../theme/ThemeProvider';
 import { toDisplayText } from './key-labels';
+import type { KeyAppearance } from './key-styles';
 import type { CharacterKey, KeyContent } from './key-types';
 import { KeyLabel } from './KeyLabel';
 import type { ShiftState } from './keypad';
@@ -31,14 +32,6 @@ const ENTER_GLYPHS: Record<Exclude<EnterAction['name'], 'custom'>, Glyph> = {
   previous: ArrowLeftToLine,
   done: Check,
 };
-
-/** What all keys of a grid share. */
-export interface KeyAppearance {
-  shift: ShiftState;
-  enterAction: EnterAction;
-  fontSize: number;
-  isNumberPad: boolean;
-}
 
 interface FaceProps<Content> {
   content: Content;
@@ -135,12 +128,13 @@ export function KeyCap({ content, appearance, isPressed }: KeyCapProps) {
     hasOutlines && content.kind !== 'enter'
       ? 'border-2 border-border'
       : shadowClass;
+  const marginClass = appearance.hasLowRows ? 'my-[2px]' : 'my-[4px]';
   const opacityClass = isPressed ? 'opacity-50' : 'opacity-100';
   return (
     <View
-      className={`mx-[2.5px] my-[4px] flex-1 items-center justify-center rounded-lg ${getFillClass(
+      className={`mx-[2.5px] flex-1 items-center justify-center rounded-lg ${getFillClass(
         content,
-      )} ${edgeClass} ${opacityClass}`}
+      )} ${marginClass} ${edgeClass} ${opacityClass}`}
     >
       <KeyFace content={content} appearance={appearance} />
     </View>

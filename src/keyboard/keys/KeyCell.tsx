@@ -5,9 +5,9 @@ import { t } from '../../i18n';
 import { useKeyboard } from '../keyboard-context';
 import { playKeyFeedback } from './key-feedback';
 import { getSpokenLabel } from './key-labels';
-import { getCellStyle } from './key-styles';
+import { getCellStyle, type KeyAppearance } from './key-styles';
 import type { Key } from './key-types';
-import { type KeyAppearance, KeyCap } from './KeyCap';
+import { KeyCap } from './KeyCap';
 import type { Keypad } from './keypad';
 
 interface KeyCellProps {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useKeyboard } from '../keyboard-context';
 import { getGridHeight, useKeyboardMetrics } from '../metrics';
 import { getTextLayout } from './key-layout';
-import { getKeyFontSize } from './key-styles';
+import { getKeyAppearance } from './key-styles';
 import type { Size } from './key-types';
 import { AccessibleKeyCell, KeyCell } from './KeyCell';
 import { KeyOverlay } from './KeyOverlay';
@@ -33,12 +33,9 @@ export const KeyGrid = memo(function KeyGridView() {
   const height = getGridHeight(metrics, rows.length);
   const [size, setSize] = useState<Size>({ width: 360, height });
   const { ref, measureOrigin, handlers } = useGridTouches(size);
-  const { isNumberPad } = layout;
-  const { enterAction } = traits;
-  const fontSize = getKeyFontSize(layout, size);
   const appearance = useMemo(
-    () => ({ shift, enterAction, fontSize, isNumberPad }),
-    [shift, enterAction, fontSize, isNumberPad],
+    () => getKeyAppearance(layout, size, shift, traits.enterAction),
+    [layout, size, shift, traits.enterAction],
   );
   const Cell = isScreenReaderEnabled ? AccessibleKeyCell : KeyCell;
 
@@ -56,7 +53,9 @@ export const KeyGrid = memo(function KeyGridView() {
         style={[
           isScreenReaderEnabled ? styles.accessibleGrid : styles.touchGrid,
           {
-            maxWidth: isNumberPad ? metrics.maxPadWidth : metrics.maxKeysWidth,
+            maxWidth: layout.isNumberPad
+              ? metrics.maxPadWidth
+              : metrics.maxKeysWidth,
           },
         ]}
         onLayout={({ nativeEvent }) => {

@@ -1,10 +1,5 @@
 import { startCharacterGesture } from './character-gesture';
-import {
-  type Gesture,
-  type GestureContext,
-  KEY_HYSTERESIS,
-  LONG_PRESS_MS,
-} from './gesture';
+import { type Gesture, type GestureContext, LONG_PRESS_MS } from './gesture';
 import { playHaptic } from './key-feedback';
 import { findKey, getDistanceOutside, getKeyFrame } from './key-geometry';
 import type { Key, Point } from './key-types';
@@ -13,6 +8,7 @@ import type { Key, Point } from './key-types';
 const DRAG_THRESHOLD = 24;
 const CURSOR_STEP = 11;
 const WORD_STEP = 32;
+const SLIDE_THRESHOLD = 16;
 const CANCEL_DISTANCE = 24;
 
 const CAPS_LOCK_HOLD_MS = 900;
@@ -155,7 +151,7 @@ export function startModifierGesture(
         slide.move?.(point);
       } else if (
         !isChord &&
-        getDistanceOutside(keyFrame, point) > KEY_HYSTERESIS
+        getDistanceOutside(keyFrame, point) > SLIDE_THRESHOLD
       ) {
         const nextKey = findKey(keypad.state.getState().layout, size, point);
         if (nextKey.kind === 'character') {

@@ -1,4 +1,4 @@
-import type { FieldKind, FieldTraits } from '../../editor/field-traits';
+import type { FieldKind } from '../../editor/field-traits';
 import { t } from '../../i18n';
 import { toUpperCase } from '../../languages/casing';
 import {
@@ -111,19 +111,19 @@ function createTextLayout(
 /** Returns the same object for the same keys, so that they are not rendered again. */
 export function getKeyLayout(
   language: TypingLanguageCode,
-  { kind, isSigned }: Pick<FieldTraits, 'kind' | 'isSigned'>,
+  kind: FieldKind,
   layer: Layer,
 ): KeyLayout {
-  const cacheKey = [language, kind, isSigned, layer].join();
+  const cacheKey = [language, kind, layer].join();
   const layout =
     layouts.get(cacheKey) ??
     (kind === 'text' || kind === 'email' || kind === 'url'
       ? createTextLayout(language, kind, layer)
-      : createNumberPad(kind, isSigned));
+      : createNumberPad(kind));
   layouts.set(cacheKey, layout);
   return layout;
 }
 
 export function getTextLayout(language: TypingLanguageCode): KeyLayout {
-  return getKeyLayout(language, { kind: 'text', isSigned: false }, 'letters');
+  return getKeyLayout(language, 'text', 'letters');
 }

@@ -1,6 +1,19 @@
 import type { ViewStyle } from 'react-native';
+import type { EnterAction } from '../../editor/field-traits';
 import { clamp } from './key-geometry';
 import type { Key, KeyLayout, Size } from './key-types';
+import type { ShiftState } from './keypad';
+
+const LOW_ROW_HEIGHT = 42;
+
+/** What all keys of a grid share. */
+export interface KeyAppearance {
+  shift: ShiftState;
+  enterAction: EnterAction;
+  fontSize: number;
+  hasLowRows: boolean;
+  isNumberPad: boolean;
+}
 
 /** A key's cell in percentages, so that the first frame needs no measurement. */
 export function getCellStyle(key: Key, rowCount: number): ViewStyle {
@@ -13,8 +26,21 @@ export function getCellStyle(key: Key, rowCount: number): ViewStyle {
   };
 }
 
-export function getKeyFontSize(layout: KeyLayout, size: Size): number {
-  const byWidth = (0.62 * size.width) / layout.columnCount;
-  const byHeight = (0.46 * size.height) / layout.rows.length;
-  return Math.round(clamp(Math.min(byWidth, byHeight), 15, 26));
+export function getKeyAppearance(
+  layout: KeyLayout,
+  size: Size,
+  shift: ShiftState,
+  enterAction: EnterAction,
+): KeyAppearance {
+  const keyWidth = size.width / layout.columnCount;
+  const rowHeight = size.height / layout.rows.length;
+  return {
+    shift,
+    enterAction,
+    fontSize: Math.round(
+      clamp(Math.min(0.6 * keyWidth, 0.48 * rowHeight), 15, 26),
+    ),
+    hasLowRows: rowHeight < LOW_ROW_HEIGHT,
+    isNumberPad: layout.isNumberPad,
+  };
 }

@@ -40,7 +40,7 @@ export function createKeypad({ services }: Core, editor: EditorController) {
     const isAutoShifted =
       getShiftMode() === 'case' && editor.isAutoShifted.getState();
     return {
-      layout: getKeyLayout(language, traits, layer),
+      layout: getKeyLayout(language, traits.kind, layer),
       shift: manualShift ?? (isAutoShifted ? 'on' : 'off'),
     };
   }
@@ -147,7 +147,8 @@ export function createKeypad({ services }: Core, editor: EditorController) {
     input.language === previousInput.language ? publishState() : reset(),
   );
   services.editor.info.subscribe(info => {
-    if (!info?.isRestart) {
+    // A restart with an empty field follows a sent message.
+    if (!info?.isRestart || info.initialSelectionEnd === 0) {
       reset();
     }
   });

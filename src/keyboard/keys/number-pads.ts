@@ -2,8 +2,6 @@ import type { NumericKind } from '../../editor/field-traits';
 import { createCharacterKey, placeKeys } from './key-rows';
 import type { KeyContent, KeyLayout } from './key-types';
 
-const COLUMN_COUNT = 4;
-
 const PHONE_LETTERS = [
   '+',
   '',
@@ -17,65 +15,60 @@ const PHONE_LETTERS = [
   'WXYZ',
 ];
 
-/** The keys left and right of 0, and the two between backspace and enter. Null leaves a gap. */
-type ExtraKeys = [
-  left: KeyContent | null,
-  right: KeyContent | null,
-  upper: KeyContent | null,
-  lower: KeyContent | null,
-];
+const BACKSPACE: KeyContent = { kind: 'backspace' };
+const SPACE: KeyContent = { kind: 'space' };
+const ENTER: KeyContent = { kind: 'enter' };
+const MINUS = createCharacterKey('-');
 
-function getExtraKeys(kind: NumericKind, isSigned: boolean): ExtraKeys {
-  const minus = createCharacterKey('-');
-  const sign = isSigned ? minus : null;
-  switch (kind) {
-    case 'pin':
-      return [null, null, null, null];
-    case 'number':
-      return [sign, null, null, null];
-    case 'decimal':
-      return [createCharacterKey(','), createCharacterKey('.'), sign, null];
-    case 'phone':
-      return [
-        createCharacterKey('*', { alternates: [',', ';'] }),
-        createCharacterKey('#'),
-        createCharacterKey('+', { alternates: ['-', '(', ')'] }),
-        { kind: 'space' },
-      ];
-    case 'date':
-      return [
-        createCharacterKey('/', { alternates: ['.'], hint: '.' }),
-        createCharacterKey(':', { alternates: ['AM', 'PM'] }),
-        minus,
-        { kind: 'space' },
-      ];
-  }
+/** The keys left and right of 0, and the one under backspace. */
+const EXTRA_KEYS = {
+  decimal: [createCharacterKey(','), createCharacterKey('.'), MINUS],
+  phone: [
+    createCharacterKey('*', { alternates: [',', ';'] }),
+    createCharacterKey('#'),
+    createCharacterKey('+', { alternates: ['-', '(', ')'] }),
+  ],
+  date: [
+    createCharacterKey('/', { alternates: ['.'] }),
+    createCharacterKey(':', { alternates: ['AM', 'PM'] }),
+    MINUS,
+  ],
+};
+
+function createDigitKey(kind: NumericKind, digit: number): KeyContent {
+  const phoneDetails = {
+    hint: PHONE_LETTERS[digit],
+    alternates: digit === 0 ? ['+'] : [],
+  };
+  return createCharacterKey(
+    String(digit),
+    kind === 'phone' ? phoneDetails : {},
+  );
 }
 
-export function createNumberPad(
-  kind: NumericKind,
-  isSigned: boolean,
-): KeyLayout {
-  const [left, right, upper, lower] = getExtraKeys(kind, isSigned);
-  const digits = PHONE_LETTERS.map((letters, digit) =>
-    createCharacterKey(
-      String(digit),
-      kind === 'phone'
-        ? { hint: letters, alternates: digit === 0 ? ['+'] : [] }
-        : {},
-    ),
+function createRows(kind: NumericKind): KeyContent[][] {
+  const zero = createDigitKey(kind, 0);
+  const [top, middle, bottom] = [1, 4, 7].map(first =>
+    [first, first + 1, first + 2].map(digit => createDigitKey(kind, digit)),
   );
-  const cells: (KeyContent | null)[][] = [
-    [...digits.slice(1, 4), { kind: 'backspace' }],
-    [...digits.slice(4, 7), upper],
-    [...digits.slice(7, 10), lower],
-    [left, digits[0], right, { kind: 'enter' }],
+  if (kind === 'number' || kind === 'pin') {
+    return [top, middle, bottom, [BACKSPACE, zero, ENTER]];
+  }
+  const [left, right, side] = EXTRA_KEYS[kind];
+  return [
+    [...top, BACKSPACE],
+    [...middle, side],
+    [...bottom, SPACE],
+    [left, zero, right, ENTER],
   ];
-  const width = 1 / COLUMN_COUNT;
-  const rows = cells.map((row, rowIndex) =>
-    row.flatMap((key, columnIndex) =>
-      key ? placeKeys([[key, width]], rowIndex, columnIndex * width) : [],
+}
+
+export function createNumberPad(kind: NumericKind): KeyLayout {
+  const rows = createRows(kind).map((row, rowIndex) =>
+    placeKeys(
+      row.map(key => [key, 1 / row.length]),
+      rowIndex,
     ),
   );
-  return { rows, columnCount: COLUMN_COUNT, isNumberPad: true };
+  return { rows, columnCount: rows[0].length, isNumberPad: true };
 }

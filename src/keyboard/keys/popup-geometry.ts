@@ -2,10 +2,10 @@ import { clamp, type Frame } from './key-geometry';
 import type { Point } from './key-types';
 
 const CELL_HEIGHT = 42;
-const MIN_CELL_WIDTH = 36;
+const CELL_WIDTH = 36;
 const WIDE_CELL_WIDTH = 56;
-const MAX_COLUMN_COUNT = 7;
-export const POPUP_PADDING = 4;
+
+const POPUP_PADDING = 4;
 
 export interface PopupChoice {
   text: string;
@@ -25,8 +25,10 @@ export function createPopup(
   gridWidth: number,
 ): Popup {
   const hasWideText = texts.some(text => /^[.\w]{2,}$/.test(text));
-  const cellWidth = hasWideText ? WIDE_CELL_WIDTH : MIN_CELL_WIDTH;
-  const rowCount = texts.length > MAX_COLUMN_COUNT ? 2 : 1;
+  const cellWidth = hasWideText ? WIDE_CELL_WIDTH : CELL_WIDTH;
+  const rowCount = Math.ceil(
+    (texts.length * cellWidth) / (gridWidth - 2 * POPUP_PADDING),
+  );
   const columnCount = Math.ceil(texts.length / rowCount);
   const width = columnCount * cellWidth;
   const keyCenter = keyFrame.x + keyFrame.width / 2;

@@ -1,7 +1,7 @@
-import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../../core/core';
 import type { EditorController } from '../../editor/editor-controller';
+import { setIfChanged } from '../../editor/set-if-changed';
 import { startCharacterGesture } from './character-gesture';
 import {
   startBackspaceGesture,
@@ -50,14 +50,11 @@ export function createTouchTracker(
 
   function publishState(): void {
     const activeGestures = [...gestures.values()];
-    const keyIds = activeGestures.map(gesture => gesture.getKey().id);
-    if (!shallow(keyIds, pressedKeyIds.getState())) {
-      pressedKeyIds.setState(keyIds, true);
-    }
-    const nextOverlay = activeGestures.pop()?.getOverlay?.() ?? null;
-    if (JSON.stringify(nextOverlay) !== JSON.stringify(overlay.getState())) {
-      overlay.setState(nextOverlay, true);
-    }
+    setIfChanged(
+      pressedKeyIds,
+      activeGestures.map(gesture => gesture.getKey().id),
+    );
+    setIfChanged(overlay, activeGestures.pop()?.getOverlay?.() ?? null);
   }
 
   function stopTimer(touchId: number): void {

@@ -7,7 +7,8 @@ import { playHaptic, playKeyFeedback } from '../keys/key-feedback';
 import { forgetSuggestion } from './forget-suggestion';
 
 /** Longer text gets a smaller size before it is shortened. */
-const MAX_BODY_LENGTH = 11;
+const MAX_BODY_LENGTH = 10;
+const MAX_LABEL_LENGTH = 12;
 
 function getSpokenLabel({ kind, text }: Suggestion): string {
   return kind === 'correction' || kind === 'typed'
@@ -18,6 +19,9 @@ function getSpokenLabel({ kind, text }: Suggestion): string {
 function getTextSize({ kind, text }: Suggestion) {
   if (kind === 'emoji') {
     return 'title';
+  }
+  if (text.length > MAX_LABEL_LENGTH) {
+    return 'caption';
   }
   return text.length > MAX_BODY_LENGTH ? 'label' : 'body';
 }
@@ -60,7 +64,7 @@ export function SuggestionButton({
       onAccessibilityAction={forget}
       onPress={accept}
       onLongPress={canForget ? forget : undefined}
-      className="mx-0.5 my-0.5 flex-1 justify-center rounded-lg px-0.5 active:bg-control"
+      className="m-0.5 flex-1 justify-center rounded-lg active:bg-control"
     >
       <AppText
         size={getTextSize(suggestion)}
