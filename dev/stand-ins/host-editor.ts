@@ -42,11 +42,16 @@ export function createHostEditor(getSystemClipText: () => string) {
   const pendingUpdates: SelectionUpdate[] = [];
   let field: HostField | null = null;
   let currentId = 0;
+  let firstIdOfField = 0;
   let reportedSelection = { start: 0, end: 0 };
   let areUpdatesHeld = false;
 
   const getField = (editorId: number) =>
     editorId === currentId ? field : null;
+
+  /** A key sent before a restart of the same field still reaches that field. */
+  const toTypingId = (editorId: number) =>
+    editorId >= firstIdOfField ? currentId : editorId;
 
   function deliverSelectionUpdates(count = pendingUpdates.length): void {
     pendingUpdates.splice(0, count).forEach(selectionUpdates.emit);
@@ -140,15 +145,17 @@ export function createHostEditor(getSystemClipText: () => string) {
     onSelectionUpdate: selectionUpdates.subscribe,
     readText: async (editorId, maxLength) =>
       readSurroundingText(editorId, maxLength),
-    commitText: (editorId, text) => replace(editorId, text),
-    replaceBeforeCursor(editorId, expectedText, text, fallbackText) {
+    commitText: (editorId, text) => replace(toTypingId(editorId), text),
+    replaceBeforeCursor(sentId, expectedText, text, fallbackText) {
+      const editorId = toTypingId(sentId);
       if (isBeforeCursor(editorId, expectedText)) {
         replace(editorId, text, expectedText.length);
       } else {
         replace(editorId, fallbackText);
       }
     },
-    deleteBeforeCursor(editorId, expectedText) {
+    deleteBeforeCursor(sentId, expectedText) {
+      const editorId = toTypingId(sentId);
       if (isBeforeCursor(editorId, expectedText)) {
         replace(editorId, '', expectedText.length);
       } else {
@@ -170,7 +177,7 @@ export function createHostEditor(getSystemClipText: () => string) {
       return isMatch;
     },
     setSelection,
-    sendKey,
+    sendKey: (editorId, key) => sendKey(toTypingId(editorId), key),
     performAction: (editorId, actionId) =>
       getField(editorId)?.onAction?.(actionId),
     pasteSystemClip: editorId => replace(editorId, getSystemClipText()),
@@ -193,6 +200,7 @@ export function createHostEditor(getSystemClipText: () => string) {
       const isRestart = next === field;
       field = next;
       currentId += 1;
+      firstIdOfField = isRestart ? firstIdOfField : currentId;
       reportedSelection = next?.reportsText
         ? next.getContent()
         : { start: -1, end: -1 };

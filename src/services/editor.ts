@@ -38,9 +38,13 @@ export type EditorKey = 'delete' | 'enter' | 'left' | 'right';
  * The host app's text field (`InputConnection`).
  *
  * Calls run in call order on one native thread, and a call whose `editorId` is
- * not the current one is dropped. Keyglot holds no composing region: a call
- * that removes text names that text, and the native side compares it with the
- * field first, so an edit that raced with the host never destroys other text.
+ * not the current one is dropped. The typing calls (`commitText`, `sendKey` and
+ * the two `BeforeCursor` calls) also accept an id from before a restart of the
+ * same field, so that a key in flight is not lost.
+ *
+ * Keyglot holds no composing region: a call that removes text names that text,
+ * and the native side compares it with the field first, so an edit that raced
+ * with the host never destroys other text.
  */
 export interface EditorService {
   /** Null while no field is bound. */

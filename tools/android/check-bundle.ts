@@ -14,6 +14,10 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function buildBundle(): void {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   execFileSync(
@@ -43,8 +47,8 @@ function compileBytecode(): void {
 
 /** Paths relative to the repository root. */
 function listBundledSources(): string[] {
-  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8'));
-  return sourceMap.sources.map(source => path.relative('.', source));
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8'));
+  return sections.flatMap(section => section.map.sources).map(source => path.relative('.', source));
 }
 
 buildBundle();
