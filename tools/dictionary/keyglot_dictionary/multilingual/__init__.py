@@ -1,0 +1,1 @@
+"""Word lists for the languages other than English."""
