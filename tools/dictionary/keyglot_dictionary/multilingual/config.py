@@ -20,7 +20,7 @@ class LanguageConfig:
             spellings are valid when there is no `hunspell` entry.
         elided_prefixes: Words that join the next word with an apostrophe.
         misspellings: Frequent errors that the word list accepts.
-        additional_words: Frequent words that wordfreq splits into parts.
+        additional_words: Frequent words that wordfreq splits or that the word list lacks.
         keeps_english_words: Whether English words are an ordinary part of the language's chat.
     """
 
