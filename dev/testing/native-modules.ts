@@ -102,9 +102,12 @@ function createNativeModules() {
 export const nativeModules = createNativeModules();
 Object.assign(NativeModules, nativeModules);
 
-// The adapters keep their module objects, so each test gets new members on the same objects.
+// Each test gets new mocks. The emitters stay, because a started app holds subscriptions to them.
 beforeEach(() => {
   for (const [name, members] of Object.entries(createNativeModules())) {
-    Object.assign(NativeModules[name], members);
+    const mocks = Object.entries(members).filter(([, member]) =>
+      jest.isMockFunction(member),
+    );
+    Object.assign(NativeModules[name], Object.fromEntries(mocks));
   }
 });
