@@ -5,6 +5,7 @@ from pathlib import Path
 
 from keyglot_dictionary.encoder import encode_dictionary
 from keyglot_dictionary.multilingual.config import read_configs
+from keyglot_dictionary.multilingual.notices import format_hunspell_notice
 from keyglot_dictionary.multilingual.word_list import build_source
 
 _DEFAULT_OUTPUT_DIRECTORY = Path(__file__).parents[4] / "assets/dictionaries"
@@ -17,6 +18,8 @@ def main() -> None:
     parser.add_argument("--output-directory", type=Path, default=_DEFAULT_OUTPUT_DIRECTORY)
     arguments = parser.parse_args()
 
+    notice_path = arguments.output_directory / "NOTICE-hunspell.txt"
+    notice_path.write_text(format_hunspell_notice(configs.values()), encoding="utf-8")
     for language in arguments.languages:
         source = build_source(configs[language])
         output_path = arguments.output_directory / f"{language}.dict"

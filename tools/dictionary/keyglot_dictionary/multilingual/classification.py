@@ -37,10 +37,13 @@ def classify_words(
         return [Word(word, frequency, is_native(word)) for word, frequency in frequencies.items()]
 
     additional_words = set(config.additional_words.split())
-    forms = {
-        word: word if word in additional_words else find_valid_form(word, config.code, lexicon)
-        for word in frequencies
-    }
+
+    def find_form(word: str) -> str | None:
+        form = word if word in additional_words else find_valid_form(word, config.code, lexicon)
+        # German words arrive with their case restored from counts, which the lexicon lacks.
+        return word if form and config.code == "de" else form
+
+    forms = {word: find_form(word) for word in frequencies}
     detector = MisspellingDetector(
         {fold_word(word, config.code): frequencies[word] for word, form in forms.items() if form}
     )

@@ -9,8 +9,6 @@ from keyglot_dictionary.multilingual.lexicons import Lexicon
 _ELIDING_START = re.compile("[aàâeèéêiíîoòóôœuúyh]", re.IGNORECASE)
 _ITALIAN_ARTICLE = re.compile("(?:a|da|de|ne|su)l(l'.+)")
 _MAX_BASE_WORD_COUNT = 15_000
-# Flattens the estimate: the most frequent words (`est`, `une`) seldom follow an article.
-_BASE_WORD_EXPONENT = 0.8
 # Keeps `l'une` from displacing `lune`.
 _MAX_HOMOGRAPH_RATIO = 5
 
@@ -26,11 +24,7 @@ def estimate_elisions(
     )
     elisions = {}
     for prefix in prefixes:
-        weights = {
-            word: frequencies[word] ** _BASE_WORD_EXPONENT
-            for word in base_words
-            if lexicon(f"{prefix}'{word}")
-        }
+        weights = {word: frequencies[word] for word in base_words if lexicon(f"{prefix}'{word}")}
         total = sum(weights.values())
         for word, weight in weights.items():
             estimate = min(frequencies[prefix] * weight / total, frequencies[word] / 2)
