@@ -25,6 +25,9 @@ function getFieldType(element: FieldElement): FieldType {
   if (element.type === 'password') {
     return 'password';
   }
+  if (element.autocomplete.endsWith('-password')) {
+    return 'visiblePassword';
+  }
   if (element.getAttribute('autocorrect') === 'off' && !element.inputMode) {
     return 'noSuggestions';
   }
@@ -107,8 +110,16 @@ export function connectDomFields(
     subtree: true,
     attributes: true,
   });
+  // Android's ScrollView keeps the focused field in view when the keyboard shrinks it.
+  const resizeObserver = new ResizeObserver(() => {
+    if (boundElement === document.activeElement) {
+      boundElement?.scrollIntoView({ block: 'nearest' });
+    }
+  });
+  resizeObserver.observe(appArea);
 
   return () => {
+    resizeObserver.disconnect();
     abortController.abort();
     observer.disconnect();
   };

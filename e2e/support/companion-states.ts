@@ -107,7 +107,7 @@ export const STATES: Record<string, OpenState> = {
   'settings-feedback': async ({ companion }) => {
     await companion.open('Settings');
     await companion.getSwitch('Keypress sound').click();
-    await companion.getSwitch('Personal learning').scrollIntoViewIfNeeded();
+    await companion.getSwitch('Auto-correct').focus();
   },
   'settings-japanese-folder-lost': async ({ phone, companion }) => {
     await phone.updateLanguagePair({ myLang: 'ja' });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { LoadingState } from '../../components/EmptyState';
@@ -20,6 +20,9 @@ export function AccountScreen() {
   const signOutAction = useAction();
   const signOut = () => signOutAction.run(core.account.signOut);
 
+  // The form has read the address when it mounted; a later account must not see it.
+  useEffect(() => setEmailToCorrect(null), [account?.userId]);
+
   return (
     // The key discards the forms, outcomes and scroll position of the previous account.
     <TabScreen key={account?.userId} title={t('tab.account')}>
@@ -35,10 +38,7 @@ export function AccountScreen() {
       {!isLoading && account === null && (
         <CredentialsSection
           emailToCorrect={emailToCorrect}
-          onSubmit={mode => {
-            setEmailToCorrect(null);
-            setHasJustSignedUp(mode === 'signUp');
-          }}
+          onSubmit={mode => setHasJustSignedUp(mode === 'signUp')}
         />
       )}
       {account?.verified === false && (

@@ -10,8 +10,8 @@ import {
 } from '../../languages/language-table';
 import type { RouteProps } from '../navigation/routes';
 import { LanguageList } from './components/LanguageList';
-import { describeTypingLanguage } from './describe-typing-language';
 import { useTypingLanguages } from './hooks/useTypingLanguages';
+import { describeTypingLanguage } from './language-labels';
 
 export function AddLanguageScreen({ navigation }: RouteProps<'AddLanguage'>) {
   const { codes, addLanguage } = useTypingLanguages();

@@ -13,8 +13,8 @@ import { t } from '../../i18n';
 import { getLanguageName } from '../../languages/language-table';
 import type { RouteProps } from '../navigation/routes';
 import { SaveFailureBanner } from './components/SaveFailureBanner';
-import { describeTypingLanguage } from './describe-typing-language';
 import { useTypingLanguages } from './hooks/useTypingLanguages';
+import { describeTypingLanguage } from './language-labels';
 
 export function LanguagesScreen({ navigation }: RouteProps<'Languages'>) {
   const { codes, moveLanguage, removeLanguage } = useTypingLanguages();

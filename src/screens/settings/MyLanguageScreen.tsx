@@ -7,11 +7,11 @@ import { useCore } from '../../core/CoreProvider';
 import { t } from '../../i18n';
 import {
   getLanguageName,
-  NATIVE_NAMES,
   searchLanguages,
 } from '../../languages/language-table';
 import type { RouteProps } from '../navigation/routes';
 import { LanguageList } from './components/LanguageList';
+import { formatNativeName } from './language-labels';
 
 export function MyLanguageScreen({ navigation }: RouteProps<'MyLanguage'>) {
   const { languagePair } = useCore();
@@ -34,7 +34,7 @@ export function MyLanguageScreen({ navigation }: RouteProps<'MyLanguage'>) {
             role="radio"
             aria-checked={code === myLang}
             label={getLanguageName(code)}
-            description={NATIVE_NAMES[code]}
+            description={formatNativeName(code)}
             trailing={<RadioMark isSelected={code === myLang} />}
             onPress={() => {
               languagePair.update({ myLang: code });

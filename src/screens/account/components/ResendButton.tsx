@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { describeError } from '../../../account/describe-error';
 import type { ResendOutcome } from '../../../account/verification';
+import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useAction } from '../../../components/hooks/useAction';
@@ -36,17 +38,20 @@ export function ResendButton({
 
   return (
     <>
-      <Button
-        variant="secondary"
-        label={
-          isWaiting
-            ? t('verify.resendIn', { time: formatDuration(remainingSeconds) })
-            : t('verify.resend')
-        }
-        isDisabled={isWaiting}
-        isBusy={isBusy}
-        onPress={resend}
-      />
+      <View className="gap-2">
+        <Button
+          variant="secondary"
+          label={t('verify.resend')}
+          isDisabled={isWaiting}
+          isBusy={isBusy}
+          onPress={resend}
+        />
+        {isWaiting && (
+          <AppText size="caption" tone="mutedText" className="text-center">
+            {t('verify.resendIn', { time: formatDuration(remainingSeconds) })}
+          </AppText>
+        )}
+      </View>
       {wasSent && isWaiting && (
         <Banner kind="success" message={t('verify.resent')} />
       )}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import {
   type BillingOutcome,
   createBillingFlow,
@@ -14,6 +15,12 @@ export function useBilling() {
   const [busyAction, setBusyAction] = useState<BillingAction | null>(null);
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
   const flow = createBillingFlow(account, services);
+  const plan = useStore(account.state, state => state.account?.plan);
+
+  // The automatic retry has reached the server.
+  useEffect(() => {
+    setOutcome(current => (current === 'unreported' ? 'purchased' : current));
+  }, [plan]);
 
   async function runAction(
     name: BillingAction,

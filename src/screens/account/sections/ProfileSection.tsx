@@ -3,7 +3,6 @@ import type { Account } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Row';
 import { t } from '../../../i18n';
 import { formatDate } from '../../format';
 
@@ -17,30 +16,30 @@ export function ProfileSection({
   const isFree = plan === 'free';
   return (
     <Card>
-      <Row
-        label={email}
-        description={
-          isFree || periodEnd === null
-            ? t('account.verified')
-            : t('account.activeUntil', { date: formatDate(periodEnd) })
-        }
-        leading={
-          <View
-            aria-hidden
-            className="my-1 h-11 w-11 items-center justify-center rounded-full bg-accent"
-          >
-            <AppText weight="semibold" tone="onAccent" allowFontScaling={false}>
-              {email.charAt(0).toUpperCase()}
-            </AppText>
+      <View className="flex-row items-center gap-3 p-4">
+        <View
+          aria-hidden
+          className="h-11 w-11 items-center justify-center rounded-full bg-accent"
+        >
+          <AppText weight="semibold" tone="onAccent" allowFontScaling={false}>
+            {email.charAt(0).toUpperCase()}
+          </AppText>
+        </View>
+        <View className="flex-1 gap-1">
+          <AppText weight="medium">{email}</AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Pill
+              label={t(`plan.${plan}`)}
+              tone={isFree ? 'mutedText' : 'success'}
+            />
+            {!isFree && periodEnd !== null && (
+              <AppText size="caption" tone="mutedText" className="shrink">
+                {t('account.activeUntil', { date: formatDate(periodEnd) })}
+              </AppText>
+            )}
           </View>
-        }
-        status={
-          <Pill
-            label={t(`plan.${plan}`)}
-            tone={isFree ? 'mutedText' : 'success'}
-          />
-        }
-      />
+        </View>
+      </View>
     </Card>
   );
 }

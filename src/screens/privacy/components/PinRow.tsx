@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { MoveButtons } from '../../../components/MoveButtons';
 import { t } from '../../../i18n';
-import { PinThumbnail } from './PinThumbnail';
+import { Thumbnail } from '../../../keyboard/panels/clipboard/Thumbnail';
 
 interface PinRowProps {
   entry: ClipboardEntry;
@@ -32,7 +32,18 @@ export function PinRow({
   return (
     <View className="min-h-14 flex-1 flex-row items-center pr-1">
       {entry.kind === 'image' && (
-        <PinThumbnail fileName={entry.fileName} mimeType={entry.mimeType} />
+        <View
+          aria-hidden
+          className="mr-3 h-10 w-10 overflow-hidden rounded-lg bg-control"
+        >
+          <Thumbnail
+            source={{
+              kind: 'stored',
+              fileName: entry.fileName,
+              mimeType: entry.mimeType,
+            }}
+          />
+        </View>
       )}
       <AppText
         weight="medium"

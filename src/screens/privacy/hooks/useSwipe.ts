@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, PanResponder } from 'react-native';
 
 const MIN_SWIPE_DISTANCE = 12;
@@ -16,8 +16,12 @@ export function useSwipe({ actionWidth, isOpen, onOpenChange }: SwipeOptions) {
   const [isSwiping, setIsSwiping] = useState(false);
   const restOffset = isOpen ? -actionWidth : 0;
 
+  // Rows mount all the time during a scroll, and must not each start an animation.
+  const hasMoved = useRef(false);
+
   useEffect(() => {
-    if (!isSwiping) {
+    hasMoved.current ||= isSwiping || restOffset !== 0;
+    if (hasMoved.current && !isSwiping) {
       Animated.timing(translateX, {
         toValue: restOffset,
         duration: 160,

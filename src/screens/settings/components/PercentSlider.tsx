@@ -46,7 +46,7 @@ export function PercentSlider({
         onValueChange={onChange}
         onSlidingComplete={onRelease}
         minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.mutedText}
+        maximumTrackTintColor={colors.border}
         thumbTintColor={colors.accent}
         style={styles.slider}
       />

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { t } from '../../../i18n';
@@ -19,7 +20,9 @@ export function AppearanceSection() {
           range={HEIGHT_PERCENT_RANGE}
           onChange={setHeightPct}
         />
-        <KeyboardPreview />
+        <View className="m-2 overflow-hidden rounded-xl">
+          <KeyboardPreview />
+        </View>
       </Card>
     </Section>
   );

@@ -4,8 +4,8 @@ import { LinkRow } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { ToggleRow } from '../../../components/ToggleRow';
 import { t } from '../../../i18n';
-import { NATIVE_NAMES } from '../../../languages/language-table';
 import { useSetting } from '../hooks/useSetting';
+import { formatNativeName } from '../language-labels';
 
 const TOGGLE_KEYS = [
   'autoCap',
@@ -22,9 +22,7 @@ export function TypingSection() {
       <Card>
         <LinkRow
           label={t('typingLanguages.title')}
-          description={typingLanguages
-            .map(code => NATIVE_NAMES[code])
-            .join(', ')}
+          description={typingLanguages.map(formatNativeName).join(', ')}
           onPress={() => navigation.navigate('Languages')}
         />
         {TOGGLE_KEYS.map(key => (
