@@ -2,6 +2,10 @@ import type { Locator, Page } from '@playwright/test';
 import { createSampleImage } from '../../dev/stand-ins/images';
 import { test as base } from './fixtures';
 
+const SWIPE_STEP_COUNT = 8;
+/** A finger that rests before it lifts starts no fling. */
+const SWIPE_REST_MS = 150;
+
 /** Fills the clipboard history and operates its panel. */
 export class ClipboardDriver {
   readonly panel: Locator;
@@ -111,11 +115,18 @@ export class ClipboardDriver {
 export async function swipeUp(list: Locator): Promise<void> {
   const { x, y, width, height } = (await list.boundingBox())!;
   const session = await list.page().context().newCDPSession(list.page());
-  await session.send('Input.synthesizeScrollGesture', {
-    x: x + width / 4,
-    y: y + height - 20,
-    yDistance: 40 - height,
-    gestureSourceType: 'touch',
+  for (let step = 1; step < SWIPE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 1 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + width / 4, y: y + height * (1 - step / SWIPE_STEP_COUNT) },
+      ],
+    });
+  }
+  await list.page().waitForTimeout(SWIPE_REST_MS);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
   });
   await session.detach();
 }
