@@ -100,9 +100,8 @@ export function createDraftFlow({
         draft,
         text,
         isCurrent,
-      ).finally(() => {
-        isApplying = false;
-      });
+      );
+      isApplying = false;
       if (isReplaced && isCurrent()) {
         reset();
         replacements.record({

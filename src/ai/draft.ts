@@ -20,9 +20,14 @@ function joinText({ before, selected, after }: SurroundingText): string {
   return before + selected + after;
 }
 
+/** Null when the host reports no text or the read fails. */
+function readField(editor: PanelEditor, maxLength: number) {
+  return editor.readHostText(maxLength).catch(() => null);
+}
+
 /** Reads the whole field, or the selection in a field over the limit. Rejects with an `AiError`. */
 export async function readDraft(editor: PanelEditor): Promise<Draft> {
-  const field = await editor.readHostText(READ_LENGTH);
+  const field = await readField(editor, READ_LENGTH);
   if (field === null) {
     throw new AiError('unreadableField');
   }
@@ -65,7 +70,7 @@ function locateDraft(
 }
 
 function readAroundDraft(editor: PanelEditor, draft: Draft) {
-  return editor.readHostText(draft.text.length + READ_LENGTH);
+  return readField(editor, draft.text.length + READ_LENGTH);
 }
 
 export async function getDraftStatus(
@@ -90,7 +95,7 @@ export function restoreWhitespace({ text }: Draft, output: string): string {
 }
 
 /**
- * Replaces `draft` with `text` if the field still holds it. `isCurrent` is asked
+ * Replaces `draft` with `text` if the field still holds it. Never rejects. `isCurrent` is called
  * after the read, because another field with equal text may have taken focus meanwhile.
  */
 export async function replaceDraft(
@@ -102,6 +107,6 @@ export async function replaceDraft(
   const field = await readAroundDraft(editor, draft);
   const expected = field && locateDraft(draft, field);
   return (
-    expected !== null && isCurrent() && editor.replaceHostText(expected, text)
+    expected !== null && isCurrent() && editor.replaceHostText(expected, text).catch(() => false)
   );
 }

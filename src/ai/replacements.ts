@@ -34,6 +34,7 @@ export function createReplacements(editor: PanelEditor): Replacements {
     undoExpiresAt: null,
   }));
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
+  let isRestoring = false;
 
   function isCurrent(replacement: Replacement): boolean {
     return state.getState().replacement === replacement;
@@ -76,15 +77,17 @@ export function createReplacements(editor: PanelEditor): Replacements {
 
     async restore() {
       const { replacement } = state.getState();
-      if (replacement === null) {
+      if (replacement === null || isRestoring) {
         return;
       }
+      isRestoring = true;
       await replaceDraft(
         editor,
         replacement.draft,
         replacement.originalText,
         () => isCurrent(replacement),
       );
+      isRestoring = false;
       if (isCurrent(replacement)) {
         reset();
       }

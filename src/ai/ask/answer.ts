@@ -27,12 +27,15 @@ function narrowTokens(tokens: Token[] = []): MarkedToken[] {
 
 /** A link becomes text with its address in view; an image becomes its description. */
 function parseSpans(tokens?: Token[], style: SpanStyle = {}): AnswerSpan[] {
-  return narrowTokens(tokens).flatMap(token => {
+  return narrowTokens(tokens).flatMap((token, index, siblings) => {
     switch (token.type) {
       case 'strong':
         return parseSpans(token.tokens, { ...style, isBold: true });
       case 'em':
-        return parseSpans(token.tokens, { ...style, isItalic: true });
+        // Asterisks that follow a digit multiply, as in `2*3*4`.
+        return /\d$/.test(siblings[index - 1]?.raw ?? '')
+          ? [{ ...style, text: token.raw }]
+          : parseSpans(token.tokens, { ...style, isItalic: true });
       case 'del':
         // Answers use a single tilde for "about", as in `~5 to ~10`.
         return token.raw.startsWith('~~')

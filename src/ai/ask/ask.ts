@@ -58,16 +58,15 @@ export function createAsk({ core, editor, access }: AiDependencies) {
 
   return {
     state: flow.state,
-    cancel: flow.cancel,
     question,
     isTruncated,
     submit,
     edit,
 
-    /** The question and its answer survive a visit to another panel. */
+    /** The question, its request and its answer survive a visit to another panel. */
     open(): void {
-      const { result } = flow.state.getState();
-      if (result?.question !== question.state.getState().text) {
+      const { isLoading, result } = flow.state.getState();
+      if (!isLoading && result?.question !== question.state.getState().text) {
         edit();
       }
     },

@@ -34,6 +34,8 @@ export function createIncomingTranslation({
     const { theirLang, myLang: targetLang } = languagePair.getState();
     const { text, isTruncated } = truncateToLimit(clip.text.trim());
     requestedClip = clip;
+    // The message was copied to be read, and the reply needs the suggestion strip.
+    clipboard.dismissPasteOffer();
     flow.reset();
     const result = await flow.run(async send => {
       const { output, detectedLang } = await send({

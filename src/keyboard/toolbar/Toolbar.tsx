@@ -6,17 +6,20 @@ import SpellCheck from 'lucide-react-native/icons/spell-check';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { isFieldReason } from '../../ai/gate';
 import type { Glyph } from '../../components/Icon';
 import { t } from '../../i18n';
 import { useKeyboard } from '../keyboard-context';
 import { useKeyboardMetrics } from '../metrics';
 import { useAi } from '../panels/ai/ai-context';
+import { createFailureNotice } from '../panels/ai/failure-notice';
+import { FitLabels } from '../panels/ai/FitLabels';
 import { useGate } from '../panels/ai/use-gate';
 import { ToolbarButton } from './ToolbarButton';
 
+const MIN_ROW_WIDTH = 340;
+
 function TranslateButton() {
-  const { core, activePanel } = useKeyboard();
+  const { core, activePanel, showNotice } = useKeyboard();
   const { setTranslationMode } = useAi();
   const { reason, runIfOpen } = useGate('translate');
   const isModeOn = useStore(core.languagePair, pair => pair.translationModeOn);
@@ -35,10 +38,7 @@ function TranslateButton() {
       activePanel.setState(null);
     } else {
       setTranslationMode(false);
-      if (isFieldReason(reason)) {
-        // The bar is hidden in this field, so the press would otherwise show nothing.
-        runIfOpen(switchModeOn);
-      }
+      showNotice(reason && createFailureNotice(core, reason));
     }
   }
 
@@ -114,13 +114,15 @@ function PanelButton({ panelId, glyph }: PanelButtonProps) {
 export function Toolbar() {
   const { isCompact } = useKeyboardMetrics();
   return (
-    <View className={`flex-row px-1 ${isCompact ? 'py-0.5' : 'py-1'}`}>
-      <TranslateButton />
-      <AiPanelButton feature="grammar" glyph={SpellCheck} />
-      <AiPanelButton feature="rewrite" glyph={WandSparkles} />
-      <AiPanelButton feature="ask" glyph={MessageCircleQuestionMark} />
-      <PanelButton panelId="emoji" glyph={Smile} />
-      <PanelButton panelId="clipboard" glyph={Clipboard} />
-    </View>
+    <FitLabels minWidth={MIN_ROW_WIDTH}>
+      <View className={`flex-row px-1 ${isCompact ? 'py-0.5' : 'py-1'}`}>
+        <TranslateButton />
+        <AiPanelButton feature="grammar" glyph={SpellCheck} />
+        <AiPanelButton feature="rewrite" glyph={WandSparkles} />
+        <AiPanelButton feature="ask" glyph={MessageCircleQuestionMark} />
+        <PanelButton panelId="emoji" glyph={Smile} />
+        <PanelButton panelId="clipboard" glyph={Clipboard} />
+      </View>
+    </FitLabels>
   );
 }

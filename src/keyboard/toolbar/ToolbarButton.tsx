@@ -45,7 +45,6 @@ export function ToolbarButton({
           weight="medium"
           tone={tone}
           numberOfLines={1}
-          adjustsFontSizeToFit
           className="shrink"
         >
           {label}

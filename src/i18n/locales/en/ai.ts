@@ -44,6 +44,7 @@ export const ai = {
   'ai.backToKeys': 'Back to typing',
   'ai.stale': 'Your text has changed, so this can only be copied.',
   'ai.truncated': 'Truncated to the first 4,000 characters',
+  'ai.replaced': 'Text replaced. Review, then send.',
   'ai.review': 'Review, then send',
 
   'translate.reply': 'Translate reply',
@@ -72,6 +73,7 @@ export const ai = {
   'translate.back': 'Back',
   'translate.pickTarget': 'Translate into…',
   'translate.search': 'Search languages',
+  'translate.searchPlaceholder': 'Search',
   'translate.noMatches': 'No language matches. Try its English name.',
   'translate.formality': 'Formality',
   'formality.auto': 'Automatic',
@@ -116,7 +118,6 @@ export const ai = {
   'ask.edit': 'Edit question',
   'ask.loading': 'Thinking…',
   'ask.mistakes': 'AI can make mistakes.',
-  'ask.verify':
-    'AI can make mistakes. Check prices, opening hours and availability yourself.',
+  'ask.verify': 'Check prices, opening hours and availability yourself.',
   'ask.insert': 'Insert',
 } as const;

@@ -7,11 +7,10 @@ import { Spinner } from '../../../components/Spinner';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
 import { NoticeBar } from '../../NoticeBar';
-import { CheckMeaningButton } from '../translate/CheckMeaningButton';
 import { useTranslateReply } from '../translate/use-translate-reply';
 import { useAi } from './ai-context';
 import { createFailureNotice } from './failure-notice';
-import { UndoButton } from './UndoButton';
+import { ReplacementActions } from './ReplacementActions';
 
 interface AiActionStripProps {
   children: ReactNode;
@@ -41,7 +40,7 @@ export function AiActionStrip({ children }: AiActionStripProps) {
     return (
       <View className="flex-row items-center gap-2.5 pl-4 pr-2">
         <Spinner />
-        <AppText size="label" aria-live="polite" className="flex-1">
+        <AppText size="label" className="flex-1">
           {t('translate.loading')}
         </AppText>
         <Button
@@ -56,26 +55,10 @@ export function AiActionStrip({ children }: AiActionStripProps) {
   if (replacement === null || (undoExpiresAt === null && !canCheckMeaning)) {
     return children;
   }
-  const isCrowded = undoExpiresAt !== null && canCheckMeaning;
   return (
-    <View className="flex-row items-center gap-2 px-2">
-      {undoExpiresAt !== null && (
-        <UndoButton
-          key={undoExpiresAt}
-          expiresAt={undoExpiresAt}
-          onPress={replacements.restore}
-        />
-      )}
-      {canCheckMeaning && <CheckMeaningButton />}
-      <AppText
-        size="micro"
-        tone="mutedText"
-        numberOfLines={2}
-        aria-live="polite"
-        className="flex-1 pr-1 text-right"
-      >
-        {t(isCrowded ? 'ai.review' : 'ai.mistakes')}
-      </AppText>
-    </View>
+    <ReplacementActions
+      undoExpiresAt={undoExpiresAt}
+      canCheckMeaning={canCheckMeaning}
+    />
   );
 }

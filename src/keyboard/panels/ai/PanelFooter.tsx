@@ -1,7 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardMetrics } from '../../metrics';
+import { FitLabels } from './FitLabels';
 import { PanelNote } from './PanelNote';
+
+const MIN_ROW_WIDTH = 340;
 
 interface PanelFooterProps extends ComponentProps<typeof PanelNote> {
   /** Buttons. */
@@ -13,9 +16,12 @@ export function PanelFooter({ children, ...note }: PanelFooterProps) {
   const { isCompact } = useKeyboardMetrics();
   const columnClass = isCompact ? 'flex-1' : '';
   return (
-    <View className={`gap-2 ${isCompact ? 'flex-row items-center' : ''}`}>
-      <PanelNote {...note} className={columnClass} />
-      <View className={`flex-row gap-2 ${columnClass}`}>{children}</View>
-    </View>
+    <FitLabels minWidth={MIN_ROW_WIDTH}>
+      {' '}
+      <View className={`gap-2 ${isCompact ? 'flex-row items-center' : ''}`}>
+        <PanelNote {...note} className={columnClass} />
+        <View className={`flex-row gap-2 ${columnClass}`}>{children}</View>
+      </View>
+    </FitLabels>
   );
 }

@@ -10,7 +10,7 @@ interface ScrollCardProps {
 /** A card that fills the panel and scrolls its content. */
 export function ScrollCard({ children, testID }: ScrollCardProps) {
   return (
-    <PanelCard className="flex-1" testID={testID} aria-live="polite">
+    <PanelCard className="flex-1" testID={testID}>
       <ScrollView
         keyboardShouldPersistTaps="always"
         persistentScrollbar

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useKeyboardMetrics } from '../../metrics';
 import { ScrollCard } from './ScrollCard';
+import { useAnnouncement } from './use-announcement';
 
 interface StatusCardProps {
   icon: ReactNode;
@@ -15,6 +16,7 @@ interface StatusCardProps {
 /** Fills a panel that has no result to show. */
 export function StatusCard({ icon, title, detail, children }: StatusCardProps) {
   const { isCompact } = useKeyboardMetrics();
+  useAnnouncement(title);
   return (
     <ScrollCard>
       <View className="grow items-center justify-center gap-1">

@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
+import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
 import { CopyButton } from '../ai/CopyButton';
 import { DirectionalText } from '../ai/DirectionalText';
@@ -17,6 +18,7 @@ import { LoadingCard } from '../ai/LoadingCard';
 import { PanelCard } from '../ai/PanelCard';
 import { PanelFooter } from '../ai/PanelFooter';
 import { ScrollCard } from '../ai/ScrollCard';
+import { useAnnouncement } from '../ai/use-announcement';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { AnswerText } from './AnswerText';
 import { QuestionEditor } from './QuestionEditor';
@@ -28,15 +30,17 @@ function QuestionSummary() {
   const { ask } = useAi();
   const text = useStore(ask.question.state, state => state.text);
   const isTruncated = useStore(ask.isTruncated);
+  const isLoading = useStore(ask.state, state => state.isLoading);
   return (
     <Pressable
       role="button"
       aria-label={t('ask.edit')}
+      disabled={isLoading}
       onPress={ask.edit}
-      hitSlop={4}
+      hitSlop={8}
       className="active:opacity-70"
     >
-      <PanelCard className="min-h-10 flex-row items-center gap-2 px-3.5 py-1">
+      <View className="min-h-8 flex-row items-center gap-2">
         <View className="flex-1">
           <DirectionalText
             text={text.trimStart().slice(0, SUMMARY_LENGTH)}
@@ -50,8 +54,8 @@ function QuestionSummary() {
             </AppText>
           )}
         </View>
-        <Icon glyph={Pencil} size={17} />
-      </PanelCard>
+        {!isLoading && <Icon glyph={Pencil} size={17} />}
+      </View>
     </Pressable>
   );
 }
@@ -62,11 +66,11 @@ export function AskPanel() {
   const state = useStore(ask.state);
   const { isLoading, failure, result } = state;
   const isEditing = useBufferFocus(ask.question);
+  const answerText = result && formatPlainText(result.blocks);
+  const { isCompact } = useKeyboardMetrics();
 
-  useLayoutEffect(() => {
-    ask.open();
-    return ask.cancel;
-  }, [ask]);
+  useAnnouncement(answerText);
+  useLayoutEffect(() => ask.open(), [ask]);
 
   function closePanel() {
     activePanel.setState(null);
@@ -83,7 +87,11 @@ export function AskPanel() {
   }
   return (
     <View className="flex-1 gap-2 px-2 pb-2 pt-1">
-      <QuestionSummary />
+      {!isCompact && (
+        <PanelCard className="px-3.5 py-1">
+          <QuestionSummary />
+        </PanelCard>
+      )}
       {isLoading && (
         <LoadingCard title={t('ask.loading')} onCancel={ask.edit} />
       )}
@@ -91,7 +99,11 @@ export function AskPanel() {
       {result && (
         <>
           <ScrollCard testID="ask-answer">
+            {isCompact && <QuestionSummary />}
             <AnswerText blocks={result.blocks} />
+            <AppText size="caption" tone="mutedText" className="mt-auto pt-2">
+              {t('ask.mistakes')}
+            </AppText>
           </ScrollCard>
           <PanelFooter feature="ask" text={t('ask.verify')}>
             <Button
@@ -102,7 +114,7 @@ export function AskPanel() {
             <CopyButton
               variant="secondary"
               className="grow"
-              text={formatPlainText(result.blocks)}
+              text={answerText ?? ''}
             />
             <Button
               className="grow"

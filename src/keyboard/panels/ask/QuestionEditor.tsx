@@ -9,7 +9,10 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
+import { FitLabels } from '../ai/FitLabels';
 import { PanelNote } from '../ai/PanelNote';
+
+const BUTTON_ROW_WIDTH = 360;
 
 export function QuestionEditor() {
   const { core } = useKeyboard();
@@ -24,7 +27,7 @@ export function QuestionEditor() {
   const canPaste = useStore(core.clipboard.copiedText, clip => clip !== null);
 
   return (
-    <View className="shrink gap-2 px-2 pt-1">
+    <View className={`shrink px-2 ${isCompact ? '' : 'gap-2 pt-1'}`}>
       <View
         className={`shrink gap-2 ${isCompact ? 'flex-row items-center' : ''}`}
       >
@@ -32,45 +35,47 @@ export function QuestionEditor() {
           buffer={ask.question}
           label={t('ask.question')}
           placeholder={t('ask.placeholder')}
-          className={isCompact ? 'h-11 flex-1' : 'h-[88px] shrink'}
+          className={isCompact ? 'h-10 flex-1' : 'h-[72px] shrink'}
         />
-        <View className="flex-row items-center gap-2">
-          <Button
-            variant="secondary"
-            size="chip"
-            glyph={ClipboardPaste}
-            label={t('ask.paste')}
-            isDisabled={!canPaste}
-            onPress={ask.paste}
-          />
-          {!isEmpty && (
+        <FitLabels minWidth={BUTTON_ROW_WIDTH}>
+          <View className="flex-row items-center gap-2">
             <Button
               variant="secondary"
               size="chip"
-              label={t('ask.clear')}
-              onPress={() => ask.question.setText('')}
+              glyph={hasAnswer ? undefined : ClipboardPaste}
+              label={t('ask.paste')}
+              isDisabled={!canPaste}
+              onPress={ask.paste}
             />
-          )}
-          {hasAnswer && (
+            {!isEmpty && (
+              <Button
+                variant="secondary"
+                size="chip"
+                label={t('ask.clear')}
+                onPress={() => ask.question.setText('')}
+              />
+            )}
+            {hasAnswer && (
+              <Button
+                variant="secondary"
+                size="chip"
+                className="shrink"
+                label={t('common.cancel')}
+                onPress={ask.cancelEditing}
+              />
+            )}
             <Button
-              variant="secondary"
               size="chip"
-              className="shrink"
-              label={t('common.cancel')}
-              onPress={ask.cancelEditing}
-            />
-          )}
-          <Button
-            size="chip"
-            className="ml-auto"
-            label={t('feature.ask')}
-            accessibilityLabel={t('ask.submit')}
-            isDisabled={isEmpty}
-            onPress={ask.submit}
-          >
-            <Icon glyph={ArrowRight} size={16} tone="onAccent" />
-          </Button>
-        </View>
+              className="ml-auto"
+              label={t('feature.ask')}
+              accessibilityLabel={t('ask.submit')}
+              isDisabled={isEmpty}
+              onPress={ask.submit}
+            >
+              <Icon glyph={ArrowRight} size={16} tone="onAccent" />
+            </Button>
+          </View>
+        </FitLabels>
       </View>
       {(isTruncated || !isCompact) && (
         <PanelNote

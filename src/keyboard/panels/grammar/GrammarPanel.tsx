@@ -18,6 +18,7 @@ import { PanelFooter } from '../ai/PanelFooter';
 import { PanelNote } from '../ai/PanelNote';
 import { ScrollCard } from '../ai/ScrollCard';
 import { StatusCard } from '../ai/StatusCard';
+import { useAnnouncement } from '../ai/use-announcement';
 import { DiffText } from './DiffText';
 
 function formatCorrectionCount(count: number | null): string {
@@ -42,6 +43,11 @@ function Corrections({ result, onClose }: CorrectionsProps) {
     [result],
   );
 
+  const heading = formatCorrectionCount(correctionCount);
+  useAnnouncement(
+    correctionCount === 0 ? null : `${heading}. ${result.output}`,
+  );
+
   async function applyCorrections() {
     if (await grammar.apply()) {
       onClose();
@@ -64,14 +70,8 @@ function Corrections({ result, onClose }: CorrectionsProps) {
   }
   return (
     <>
-      <AppText
-        role="heading"
-        size="label"
-        weight="semibold"
-        aria-live="polite"
-        className="px-1.5"
-      >
-        {formatCorrectionCount(correctionCount)}
+      <AppText role="heading" size="label" weight="semibold" className="px-1.5">
+        {heading}
       </AppText>
       <ScrollCard testID="grammar-diff">
         <DiffText parts={parts} correctedText={result.output} />

@@ -10,6 +10,7 @@ import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
 import { CopyButton } from '../ai/CopyButton';
 import { PanelFooter } from '../ai/PanelFooter';
+import { useAnnouncement } from '../ai/use-announcement';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { RewriteOptions } from './RewriteOptions';
 import { RewriteStatus } from './RewriteStatus';
@@ -59,8 +60,9 @@ export function RewritePanel() {
   const isResultShown =
     result !== null && !isLoading && failure === null && !isConfirming;
   const isSingleRow = isEditing && isCompact;
-  const editingHeightClass = isCompact ? 'h-11 flex-1' : 'h-[88px] shrink';
+  const editingHeightClass = isCompact ? 'h-10 flex-1' : 'h-[72px] shrink';
 
+  useAnnouncement(result?.output ?? null);
   useLayoutEffect(() => {
     rewrite.open();
     return rewrite.close;
@@ -68,8 +70,8 @@ export function RewritePanel() {
 
   return (
     <View
-      className={`gap-2 px-2 pt-1 ${isEditing ? 'shrink' : 'flex-1 pb-2'} ${
-        isSingleRow ? 'flex-row items-center' : ''
+      className={`gap-2 px-2 ${isEditing ? 'shrink' : 'flex-1 pb-2'} ${
+        isSingleRow ? 'flex-row items-center' : 'pt-1'
       }`}
     >
       {!isSingleRow && (

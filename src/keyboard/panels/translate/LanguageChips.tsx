@@ -11,8 +11,9 @@ import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
 import { useTheirLanguage } from './use-their-language';
 
-/** Below this width in dp, the language names need the room that the suffix would take. */
-const MIN_SUFFIX_WIDTH = 360;
+/** In dp: the row without the chips' text, and one character of that text. */
+const ROW_CHROME_WIDTH = 230;
+const CHARACTER_WIDTH = 7;
 
 export function LanguageChips() {
   const { core, activePanel } = useKeyboard();
@@ -23,9 +24,13 @@ export function LanguageChips() {
   const theirName = theirLanguage
     ? getLanguageName(theirLanguage)
     : t('translate.detect');
-  const detectedSuffix = theirLang === 'auto' && t('translate.detected');
+  const myName = getLanguageName(myLang);
+  const detectedSuffix = theirLang === 'auto' ? t('translate.detected') : '';
   const suffix =
     formality === 'auto' ? detectedSuffix : t(`formality.${formality}.chip`);
+  const fitsSuffix =
+    ROW_CHROME_WIDTH + CHARACTER_WIDTH * (theirName + suffix + myName).length <=
+    width;
 
   function swapLanguages() {
     if (theirLanguage !== null) {
@@ -46,7 +51,7 @@ export function LanguageChips() {
         })}
         onPress={() => activePanel.setState('theirLanguage')}
       >
-        {theirLanguage && suffix && width >= MIN_SUFFIX_WIDTH && (
+        {theirLanguage && suffix !== '' && fitsSuffix && (
           <AppText size="caption" tone="mutedText" className="-ml-1">
             {suffix}
           </AppText>
@@ -63,10 +68,10 @@ export function LanguageChips() {
         variant="secondary"
         size="chip"
         className="shrink"
-        label={getLanguageName(myLang)}
+        label={myName}
         accessibilityLabel={t('translate.chipLabel', {
           side: t('translate.myLang'),
-          language: getLanguageName(myLang),
+          language: myName,
         })}
         onPress={() => activePanel.setState('myLanguage')}
       />

@@ -22,26 +22,36 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
+import { FitLabels } from '../ai/FitLabels';
 import { PanelCard } from '../ai/PanelCard';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { LanguageOption } from './LanguageOption';
 
 const MIN_FOUR_COLUMN_WIDTH = 600;
+const FORMALITY_ROW_WIDTH = 340;
 
 function FormalityControl() {
   const { preferences } = useAi();
   const formality = useStore(preferences, state => state.formality);
   return (
-    <SegmentedControl
-      surface="keyboard"
-      label={t('translate.formality')}
-      options={FORMALITIES.map(value => ({
-        value,
-        label: t(`formality.${value}`),
-      }))}
-      value={formality}
-      onChange={value => preferences.update({ formality: value })}
-    />
+    <FitLabels minWidth={FORMALITY_ROW_WIDTH}>
+      <View className="flex-row items-center gap-2 pl-1">
+        <AppText size="caption" tone="mutedText" aria-hidden>
+          {t('translate.formality')}
+        </AppText>
+        <SegmentedControl
+          className="flex-1"
+          surface="keyboard"
+          label={t('translate.formality')}
+          options={FORMALITIES.map(value => ({
+            value,
+            label: t(`formality.${value}`),
+          }))}
+          value={formality}
+          onChange={value => preferences.update({ formality: value })}
+        />
+      </View>
+    </FitLabels>
   );
 }
 
@@ -102,8 +112,8 @@ export function LanguagePicker({ side }: LanguagePickerProps) {
         <BufferView
           buffer={search}
           label={t('translate.search')}
-          placeholder={t('translate.search')}
-          className="h-10 flex-1"
+          placeholder={t('translate.searchPlaceholder')}
+          className="flex-1"
         />
       </View>
       <PanelCard

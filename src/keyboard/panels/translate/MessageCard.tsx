@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { AiFailure } from '../../../ai/failure';
 import type { RequestState } from '../../../ai/request-flow';
 import type { LimitedText } from '../../../ai/text-limit';
 import { AppText } from '../../../components/AppText';
@@ -11,9 +12,37 @@ import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { DirectionalText } from '../ai/DirectionalText';
-import { createFailureNotice } from '../ai/failure-notice';
+import { getRemedyLink } from '../ai/failure-notice';
 import { PanelCard } from '../ai/PanelCard';
+import { useAnnouncement } from '../ai/use-announcement';
 import { useRemainingLabel } from '../ai/use-remaining-label';
+
+interface FailureRowProps {
+  failure: AiFailure;
+  onRetry?: () => void;
+}
+
+function FailureRow({ failure, onRetry }: FailureRowProps) {
+  const link = getRemedyLink(useCore(), failure);
+  const message = t(`failure.${failure}`);
+  useAnnouncement(message);
+  return (
+    <View className="-mr-2 flex-row items-center">
+      <AppText size="label" weight="medium" tone="warning" className="flex-1">
+        {message}
+      </AppText>
+      {onRetry && (
+        <Button
+          variant="link"
+          size="chip"
+          label={t('common.retry')}
+          onPress={onRetry}
+        />
+      )}
+      {link && <Button variant="link" size="chip" {...link} />}
+    </View>
+  );
+}
 
 interface MessageCardProps {
   testID: string;
@@ -35,47 +64,44 @@ export function MessageCard({
   onDismiss,
   action,
 }: MessageCardProps) {
-  const core = useCore();
   const { isCompact } = useKeyboardMetrics();
   const remainingLabel = useRemainingLabel('translate');
-  const notice = failure && createFailureNotice(core, failure, onRetry);
+  const truncationNote = result?.isTruncated ? t('ai.truncated') : null;
   const smallSize = isCompact ? 'micro' : 'caption';
+  useAnnouncement(result && `${title}. ${result.text}`);
 
   return (
     <PanelCard
       testID={testID}
-      aria-live="polite"
       className={`shrink pl-3.5 ${
-        isCompact ? 'flex-row items-center py-0.5 pr-9' : 'py-2 pr-3.5'
+        isCompact ? 'min-h-9 flex-row items-center pr-9' : 'py-2 pr-3.5'
       }`}
     >
       <View className={isCompact ? 'flex-1' : 'shrink gap-0.5'}>
-        <View className={`flex-row gap-2 ${isCompact ? '' : 'pr-7'}`}>
-          <AppText
-            size={smallSize}
-            tone="mutedText"
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {title}
-          </AppText>
-          {remainingLabel && result && (
-            <AppText size={smallSize} weight="semibold" tone="warning">
-              {remainingLabel}
+        {!(isCompact && failure) && (
+          <View className={`flex-row gap-2 ${isCompact ? '' : 'pr-7'}`}>
+            <AppText
+              size={smallSize}
+              tone="mutedText"
+              numberOfLines={1}
+              className="flex-1"
+            >
+              {(isCompact && truncationNote) || title}
             </AppText>
-          )}
-        </View>
+            {remainingLabel && result && (
+              <AppText size={smallSize} weight="semibold" tone="warning">
+                {remainingLabel}
+              </AppText>
+            )}
+          </View>
+        )}
         {isLoading && (
           <View className="flex-row items-center gap-2">
             <Spinner />
             <AppText tone="mutedText">{t('translate.loading')}</AppText>
           </View>
         )}
-        {notice && (
-          <AppText size="label" weight="medium" tone="warning">
-            {notice.message}
-          </AppText>
-        )}
+        {failure && <FailureRow failure={failure} onRetry={onRetry} />}
         {result && (
           <ScrollView
             key={result.text}
@@ -86,19 +112,15 @@ export function MessageCard({
             <DirectionalText text={result.text} />
           </ScrollView>
         )}
-        {result?.isTruncated && (
-          <AppText size={smallSize} tone="warning">
-            {t('ai.truncated')}
+        {!isCompact && truncationNote && (
+          <AppText size="caption" tone="warning">
+            {truncationNote}
           </AppText>
         )}
       </View>
-      {(notice?.action || (result && action)) && (
+      {result && action && (
         <View className={isCompact ? '' : 'flex-row pb-0.5 pt-2'}>
-          {notice?.action ? (
-            <Button variant="secondary" size="chip" {...notice.action} />
-          ) : (
-            action
-          )}
+          {action}
         </View>
       )}
       <View className="absolute right-0.5 top-0.5">

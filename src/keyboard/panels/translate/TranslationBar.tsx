@@ -8,13 +8,14 @@ import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
+import { FitLabels } from '../ai/FitLabels';
 import { useGate } from '../ai/use-gate';
 import { LanguageChips } from './LanguageChips';
 import { TranslationCards } from './TranslationCards';
 import { useTranslateReply } from './use-translate-reply';
 
-/** Below this width in dp, the language names need the room that the arrow would take. */
-const MIN_ARROW_WIDTH = 390;
+/** In dp. In a narrower row, the language names need the room that the arrow would take. */
+const FULL_ROW_WIDTH = 390;
 
 function TranslateReplyButton() {
   const { reply, replacements } = useAi();
@@ -36,7 +37,7 @@ function TranslateReplyButton() {
         isDisabled={isDisabled}
         onPress={translateReply}
       >
-        {width >= MIN_ARROW_WIDTH && (
+        {width >= FULL_ROW_WIDTH && (
           <Icon glyph={ArrowRight} size={16} tone="onAccent" />
         )}
       </Button>
@@ -69,10 +70,12 @@ export function TranslationBar() {
   }
   return (
     <View className="shrink gap-2 px-2 pt-1">
-      <View className="flex-row items-center justify-between gap-2">
-        <LanguageChips />
-        <TranslateReplyButton />
-      </View>
+      <FitLabels minWidth={FULL_ROW_WIDTH}>
+        <View className="flex-row items-center justify-between gap-2">
+          <LanguageChips />
+          <TranslateReplyButton />
+        </View>
+      </FitLabels>
       <TranslationCards />
     </View>
   );

@@ -20,67 +20,62 @@ import { MessageCard } from './MessageCard';
 import { MissingDetails } from './MissingDetails';
 import { OtherKeyboardHint } from './OtherKeyboardHint';
 
-/** The one card to show: a late reply, else the meaning check, else the incoming message. */
-function useCard() {
-  const { incoming, reply, meaningCheck, replacements } = useAi();
-  const myLang = useStore(useCore().languagePair, pair => pair.myLang);
-  const incomingState = useStore(incoming.state);
-  const checkState = useStore(meaningCheck.state);
-  const replyState = useStore(reply.state);
-  const isReplyStale = useStore(reply.isStale);
-
-  if (replyState.result !== null && isReplyStale) {
-    const text = replyState.result.output;
-    return (
-      <MessageCard
-        key="late"
-        testID="late-translation-card"
-        title={t('translate.late')}
-        state={{ ...replyState, result: { text, isTruncated: false } }}
-        onDismiss={reply.reset}
-        action={<CopyButton variant="secondary" size="chip" text={text} />}
-      />
-    );
-  }
-  if (!isIdle(checkState)) {
-    return (
-      <MessageCard
-        key="check"
-        testID="meaning-card"
-        title={t('translate.checkTitle', { language: getLanguageName(myLang) })}
-        state={checkState}
-        onRetry={meaningCheck.check}
-        onDismiss={meaningCheck.reset}
-        action={
-          <Button
-            variant="secondary"
-            size="chip"
-            glyph={Undo2}
-            label={t('translate.restore')}
-            onPress={replacements.restore}
-          />
-        }
-      />
-    );
-  }
-  if (isIdle(incomingState)) {
-    return null;
-  }
-  const detectedLang = incomingState.result?.detectedLang;
+function IncomingCard() {
+  const { incoming } = useAi();
+  const state = useStore(incoming.state);
+  const detectedLang = state.result?.detectedLang;
+  const language = detectedLang && getLanguageName(detectedLang);
   return (
     <MessageCard
-      key="incoming"
       testID="incoming-card"
       title={
-        detectedLang
-          ? t('translate.incomingFrom', {
-              language: getLanguageName(detectedLang),
-            })
+        language
+          ? t('translate.incomingFrom', { language })
           : t('translate.incoming')
       }
-      state={incomingState}
+      state={state}
       onRetry={incoming.retry}
       onDismiss={incoming.dismiss}
+    />
+  );
+}
+
+/** A translation of the reply that arrived after the user had edited the field. */
+function LateReplyCard() {
+  const { reply } = useAi();
+  const state = useStore(reply.state);
+  const text = state.result?.output ?? '';
+  return (
+    <MessageCard
+      testID="late-translation-card"
+      title={t('translate.late')}
+      state={{ ...state, result: { text, isTruncated: false } }}
+      onDismiss={reply.reset}
+      action={<CopyButton variant="secondary" size="chip" text={text} />}
+    />
+  );
+}
+
+function MeaningCard() {
+  const { meaningCheck, replacements } = useAi();
+  const state = useStore(meaningCheck.state);
+  const myLang = useStore(useCore().languagePair, pair => pair.myLang);
+  return (
+    <MessageCard
+      testID="meaning-card"
+      title={t('translate.checkTitle', { language: getLanguageName(myLang) })}
+      state={state}
+      onRetry={meaningCheck.check}
+      onDismiss={meaningCheck.reset}
+      action={
+        <Button
+          variant="secondary"
+          size="chip"
+          glyph={Undo2}
+          label={t('translate.restore')}
+          onPress={replacements.restore}
+        />
+      }
     />
   );
 }
@@ -98,24 +93,30 @@ function useMissingDetails(): string[] {
 
 /** What Translation Mode has to say. A low window has room for the first item only. */
 export function TranslationCards() {
+  const { incoming, reply, meaningCheck } = useAi();
   const { isCompact } = useKeyboardMetrics();
   const { reason } = useGate('translate');
   const myLang = useStore(useCore().languagePair, pair => pair.myLang);
-  const isOffered = useStore(useAi().incoming.isOffered);
+  const hasIncoming = !useStore(incoming.state, isIdle);
+  const hasMeaningCheck = !useStore(meaningCheck.state, isIdle);
+  const hasReplyResult = useStore(reply.state, ({ result }) => result !== null);
+  const isReplyLate = useStore(reply.isStale) && hasReplyResult;
+  const isOffered = useStore(incoming.isOffered);
   const missingDetails = useMissingDetails();
-  const card = useCard();
+  const isAboutReply = isReplyLate || hasMeaningCheck;
 
-  const warning = missingDetails.length > 0 && (
-    <MissingDetails key="missing" details={missingDetails} />
-  );
-  const offer = isOffered && <ClipOffer key="offer" />;
-  const hint = !isTypingLanguage(myLang) && (
-    <OtherKeyboardHint key="keyboard" language={myLang} />
-  );
-  const isReplyCard = card !== null && card.key !== 'incoming';
-  const items = (
-    isReplyCard ? [card, warning] : [warning, offer, card, hint]
-  ).filter(Boolean);
+  const items = [
+    isReplyLate && <LateReplyCard key="late" />,
+    hasMeaningCheck && <MeaningCard key="meaning" />,
+    missingDetails.length > 0 && (
+      <MissingDetails key="missing" details={missingDetails} />
+    ),
+    !isAboutReply && isOffered && <ClipOffer key="offer" />,
+    !isAboutReply && hasIncoming && <IncomingCard key="incoming" />,
+    !isAboutReply && !isTypingLanguage(myLang) && (
+      <OtherKeyboardHint key="keyboard" language={myLang} />
+    ),
+  ].filter(Boolean);
 
   if (items.length > 0) {
     return isCompact ? items[0] : items;
