@@ -6,6 +6,9 @@ import { CORRECTION_MARGIN } from './parameters';
 
 /** A word at most this costly belongs to a language; rarer ones may be stray foreign text. */
 const NATIVE_WORD_COST = 1450;
+/** A quotation mark, a plural possessive or a dropped letter. */
+const OUTER_APOSTROPHE = /^'|'$/;
+const FINAL_REPEATS = /(.)\1+$/;
 
 /**
  * Returns the candidate that replaces the typed word, or null to keep it.
@@ -18,27 +21,31 @@ export function selectCorrection(
 ): Candidate | null {
   const literals = decodings.map(({ literal }) => literal);
   if (
+    OUTER_APOSTROPHE.test(key) ||
     !literals.some(({ isInAlphabet }) => isInAlphabet) ||
     literals.some(({ entry }) => entry?.isOffensive)
   ) {
     return null;
   }
-  const best = [...selectEligible(key, decodings), ...personalCandidates]
-    .filter(candidate => candidate.isComplete && candidate.key !== key)
-    .sort(compareCosts)[0];
+  const isListed = literals.some(({ entry }) => entry !== null);
+  const [best] = [...selectByLanguage(key, decodings), ...personalCandidates]
+    .filter(
+      candidate =>
+        candidate.isComplete &&
+        candidate.key !== key &&
+        !undoesDeliberateInput(key, isListed, candidate.key),
+    )
+    .sort(compareCosts);
   // A slip in an offensive word stays as typed instead of becoming a harmless word.
   if (!best || best.isOffensive) {
     return null;
   }
   const literalCost = literals.map(({ cost }) => cost).reduce(combineCosts);
-  const margin = literals.some(({ entry }) => entry)
-    ? CORRECTION_MARGIN.listedWord
-    : CORRECTION_MARGIN.unlistedWord;
-  return best.cost + margin < literalCost ? best : null;
+  return best.cost + getMargin(key, isListed) < literalCost ? best : null;
 }
 
 /** A word of one language is never corrected into another, except to add its accents. */
-function selectEligible(
+function selectByLanguage(
   key: string,
   decodings: readonly Decoding[],
 ): Candidate[] {
@@ -52,4 +59,23 @@ function selectEligible(
           candidate => [...candidate.key].map(getBaseLetter).join('') === key,
         ),
   );
+}
+
+/** True when `replacement` drops an apostrophe (`l'homme`) or a known emphasis (`heyy`). */
+function undoesDeliberateInput(
+  key: string,
+  isListed: boolean,
+  replacement: string,
+): boolean {
+  return (
+    (key.includes("'") && !replacement.includes("'")) ||
+    (isListed && replacement === key.replace(FINAL_REPEATS, '$1'))
+  );
+}
+
+function getMargin(key: string, isListed: boolean): number {
+  if (key.length === 1) {
+    return CORRECTION_MARGIN.singleLetter;
+  }
+  return isListed ? CORRECTION_MARGIN.listedWord : 0;
 }

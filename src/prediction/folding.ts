@@ -1,5 +1,7 @@
 import type { LanguageCode } from '../api/types';
+import { toLowerCase } from '../languages/casing';
 
+const LOWER_CASE_ASCII = /^[a-z']*$/;
 const HANGUL_SYLLABLES = /[\uac00-\ud7a3]+/g;
 const HANGUL_JAMO = /[\u1100-\u11ff]/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
@@ -23,9 +25,11 @@ const BASE_LETTERS: Readonly<Record<string, string>> = {
  * Hangul as jamo. The builder's `folding.py` applies the same rules.
  */
 export function foldWord(text: string, language: LanguageCode): string {
-  const composed = text.normalize('NFC').replace(/’/g, "'").replace(/İ/g, 'i');
-  return (language === 'tr' ? composed.replace(/I/g, 'ı') : composed)
-    .toLowerCase()
+  if (LOWER_CASE_ASCII.test(text)) {
+    return text;
+  }
+  return toLowerCase(text.normalize('NFC'), language)
+    .replace(/’/g, "'")
     .replace(HANGUL_SYLLABLES, syllables => syllables.normalize('NFD'));
 }
 

@@ -1,9 +1,5 @@
 import type { SentenceContext } from './context';
 import { combineCosts, convertToCost } from './costs';
-import {
-  findFrequentWords,
-  findSuccessorWords,
-} from './dictionary/completions';
 import type { Dictionary } from './dictionary/dictionary';
 import { NOT_FOUND } from './dictionary/sorted-array';
 import { ROOT } from './dictionary/trie';
@@ -21,7 +17,7 @@ export class LanguageModel {
   private readonly previousWord: number;
   private readonly ngrams: NgramContext;
   /** After a comma the text continues the clause or starts one, equally often. */
-  private readonly clauseStart: NgramContext | null;
+  private readonly clauseNgrams: NgramContext | null;
 
   constructor(
     private readonly dictionary: Dictionary,
@@ -35,7 +31,7 @@ export class LanguageModel {
     ].reverse();
     this.previousWord = second;
     this.ngrams = wordModel.findContext(first, second);
-    this.clauseStart = isAfterPause
+    this.clauseNgrams = isAfterPause
       ? wordModel.findContext(NOT_FOUND, SENTENCE_START)
       : null;
   }
@@ -43,8 +39,8 @@ export class LanguageModel {
   getWordCost(word: number): number {
     const { wordModel } = this.dictionary;
     const cost = wordModel.getCost(this.ngrams, word);
-    return this.clauseStart
-      ? combineCosts(cost, wordModel.getCost(this.clauseStart, word)) +
+    return this.clauseNgrams
+      ? combineCosts(cost, wordModel.getCost(this.clauseNgrams, word)) +
           EVEN_ODDS
       : cost;
   }
@@ -62,6 +58,14 @@ export class LanguageModel {
         ((frequencyCost - contextCost) * RANKING.frequencyPercent) / 100,
       )
     );
+  }
+
+  /** Returns the cost of keeping a listed word. Context is no evidence against slang it never saw. */
+  getTypedWordCost(word: number): number {
+    const { trie, wordModel } = this.dictionary;
+    return wordModel.isSuccessor(word)
+      ? this.getCorrectionCost(word)
+      : trie.getFrequencyCost(word);
   }
 
   /** Returns the cost of `second` when `first` comes next. */
@@ -84,6 +88,7 @@ export class LanguageModel {
       bigrams.backoffCost +
       trigrams.backoffCost +
       dictionary.unlistedWordCost +
+      UNLISTED.surcharge +
       Math.round((spellingCost * UNLISTED.spellingPercent) / 100) -
       (dictionary.isRareWord(key) ? UNLISTED.rareWordBonus : 0)
     );
@@ -91,13 +96,14 @@ export class LanguageModel {
 
   /** Returns words that extend `prefix`, with repeats; the likeliest `count` are among them. */
   findCompletions(prefix: number, count: number): number[] {
-    const { trie } = this.dictionary;
+    const { trie, wordModel } = this.dictionary;
+    const end = trie.getSubtreeEnd(prefix);
     return [
-      ...findSuccessorWords(trie, this.ngrams, prefix, count),
-      ...(this.clauseStart
-        ? findSuccessorWords(trie, this.clauseStart, prefix, count)
+      ...wordModel.findSuccessors(this.ngrams, prefix + 1, end, count),
+      ...(this.clauseNgrams
+        ? wordModel.findSuccessors(this.clauseNgrams, prefix + 1, end, count)
         : []),
-      ...findFrequentWords(trie, prefix, count),
+      ...trie.findFrequentWords(prefix, count),
     ];
   }
 

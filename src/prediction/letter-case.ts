@@ -1,5 +1,6 @@
 /* eslint-disable no-bitwise -- The dictionary stores letter case as a bit mask. */
 import type { LanguageCode } from '../api/types';
+import { capitalizeWord, toAllCaps, toUpperCase } from '../languages/casing';
 
 export type LetterCase = 'lower' | 'capitalized' | 'upper' | 'mixed';
 
@@ -21,12 +22,12 @@ export function applyLetterCase(
   language: LanguageCode,
 ): string {
   if (letterCase === 'upper') {
-    return convertToUpperCase(word, language);
+    return toAllCaps(word, language);
   }
   // A word with its own inner capital, such as iPhone, keeps its first letter.
   return letterCase === 'lower' || getLetterCase(word) === 'mixed'
     ? word
-    : applyCaseMask(word, 1, language);
+    : capitalizeWord(word, language);
 }
 
 /** Converts character `i` to upper case where bit `i` of `mask` is set. */
@@ -40,11 +41,7 @@ export function applyCaseMask(
   for (; mask >> index !== 0 && index < word.length; index++) {
     const character = word.charAt(index);
     result +=
-      (mask >> index) & 1 ? convertToUpperCase(character, language) : character;
+      (mask >> index) & 1 ? toUpperCase(character, language) : character;
   }
   return result + word.slice(index);
-}
-
-function convertToUpperCase(text: string, language: LanguageCode): string {
-  return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
 }

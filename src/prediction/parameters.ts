@@ -22,27 +22,27 @@ export const EDIT = {
   omission: 700,
   vowelOmission: 600,
   repeatedOmission: 400,
-  apostropheOmission: 200,
+  apostropheOmission: 120,
   firstLetterSurcharge: 100,
   transposition: 650,
-  missedSpace: 650,
-  mistypedSpace: 800,
+  missedSpace: 750,
+  mistypedSpace: 850,
 };
 
 export const SEARCH = {
   /** The most hypotheses kept after each tap. */
-  beamSize: 48,
+  beamSize: 96,
   /** Hypotheses that cost this much more than the best one are dropped. */
-  beamWidth: 1200,
-  /** How many of the best hypotheses are completed to longer words. */
-  completedPrefixCount: 2,
+  beamWidth: 1700,
 };
 
 export const RANKING = {
   /** Percentage of a word's cost that comes from its context-free frequency. */
   frequencyPercent: 20,
   /** Added to a word of which only a prefix has been typed. */
-  completion: 300,
+  completion: 50,
+  /** Added again when that prefix also has an error. */
+  inexactCompletion: 550,
   /** Added to the words of the second language until the context suggests it. */
   secondaryLanguage: 200,
   /** The most that the context can favour one language. */
@@ -51,6 +51,8 @@ export const RANKING = {
 
 /** The cost of keeping a word that the dictionary does not suggest. */
 export const UNLISTED = {
+  /** The character model spends much of its probability on words that are listed. */
+  surcharge: 300,
   /** Percentage of the character model's cost that counts. */
   spellingPercent: 80,
   /** Subtracted for a word in the rare-word filter. */
@@ -61,8 +63,9 @@ export const UNLISTED = {
 
 /** How much more likely than the typed word a correction must be. */
 export const CORRECTION_MARGIN = {
-  listedWord: 200,
-  unlistedWord: 0,
+  /** One letter is too little evidence, and chat uses many of them as words. */
+  singleLetter: 500,
+  listedWord: 150,
 };
 
 export const PERSONAL = {

@@ -1,4 +1,5 @@
 import type { LanguageCode } from '../api/types';
+import { usesSpaces } from '../languages/scripts';
 import { compareCosts, mergeCandidates, type Candidate } from './candidate';
 import { parseContext, type SentenceContext } from './context';
 import { selectCorrection } from './correction';
@@ -29,11 +30,10 @@ interface ContextState {
 const MAX_CANDIDATE_COUNT = 5;
 const MAX_WORD_LENGTH = 40;
 
-/**
- * Word boundaries are not typed in these languages or, in Korean, do not match
- * the dictionary's, which lists stems and particles separately.
- */
-const UNCORRECTED_LANGUAGES: readonly LanguageCode[] = ['ja', 'ko', 'th', 'zh'];
+/** The Korean dictionary lists stems and particles separately, unlike typed words. */
+function hasCorrectableWords(language: LanguageCode): boolean {
+  return usesSpaces(language) && language !== 'ko';
+}
 
 /** Predicts for one set of active languages on one layout. */
 export class PredictionSession {
@@ -52,8 +52,7 @@ export class PredictionSession {
       dictionary => new WordDecoder(dictionary, keyCenters),
     );
     // Without its dictionary, a language's words would all look like errors.
-    this.canCorrect =
-      hasAllDictionaries && !UNCORRECTED_LANGUAGES.includes(language);
+    this.canCorrect = hasAllDictionaries && hasCorrectableWords(language);
   }
 
   predict(input: PredictionInput): Prediction {
@@ -139,7 +138,20 @@ export class PredictionSession {
       getPrefixCost: key =>
         decoder?.getPrefixCost(key) ??
         (key.startsWith(typedKey) ? 0 : IMPOSSIBLE),
-    }).filter(({ key }) => !this.isOffensive(key));
+    }).map(candidate => this.addDictionaryFacts(candidate));
+  }
+
+  /** A learned word may lack its capitals (`monday`), or be offensive. */
+  private addDictionaryFacts(candidate: Candidate): Candidate {
+    let { text, isOffensive } = candidate;
+    for (const dictionary of [...this.dictionaries].reverse()) {
+      const word = dictionary.trie.findWord(candidate.key);
+      if (word !== NOT_FOUND) {
+        text = dictionary.getDisplayText(word);
+        isOffensive ||= dictionary.isOffensive(word);
+      }
+    }
+    return { ...candidate, text, isOffensive };
   }
 
   /** Returns the replacement in its usual case, which may differ from `typed` in case alone. */
@@ -150,7 +162,9 @@ export class PredictionSession {
     personal: readonly Candidate[],
   ): string | null {
     const learned = this.vocabulary.findWord(typed);
-    if (!this.canCorrect || key === '' || learned?.term === typed) {
+    const isOwnSpelling =
+      learned?.term === typed && learned.hasKnownCase !== false;
+    if (!this.canCorrect || key === '' || isOwnSpelling) {
       return null;
     }
     const correction = learned
@@ -179,12 +193,5 @@ export class PredictionSession {
 
   private isForgotten(text: string): boolean {
     return text.split(' ').some(word => this.vocabulary.isForgotten(word));
-  }
-
-  private isOffensive(key: string): boolean {
-    return this.dictionaries.some(dictionary => {
-      const word = dictionary.trie.findWord(key);
-      return word !== NOT_FOUND && dictionary.isOffensive(word);
-    });
   }
 }

@@ -5,7 +5,7 @@ import { NOT_FOUND } from '../dictionary/sorted-array';
 import { NO_SYMBOL, ROOT } from '../dictionary/trie';
 import { foldWord } from '../folding';
 import type { LanguageModel } from '../language-model';
-import { EDIT, RANKING, SEARCH, UNLISTED } from '../parameters';
+import { EDIT, RANKING, UNLISTED } from '../parameters';
 import type { KeyPoint } from '../types';
 import { BeamSearch } from './beam-search';
 import { findBestSplit } from './word-split';
@@ -72,7 +72,10 @@ export class WordDecoder {
         );
     const candidates = [
       ...selectBest(this.findCompleteWords(model), MAX_COMPLETE_WORD_COUNT),
-      ...selectBest(this.findCompletions(model), MAX_COMPLETION_COUNT),
+      ...selectBest(
+        this.findCompletions(typed.key, model),
+        MAX_COMPLETION_COUNT,
+      ),
     ];
     const split = findBestSplit(dictionary.trie, search, model, typed.key);
     if (split) {
@@ -123,31 +126,44 @@ export class WordDecoder {
     return words;
   }
 
-  private findCompletions(model: LanguageModel): ScoredWord[] {
-    const { beams } = this.search;
-    const { nodes, costs } = beams[beams.length - 1];
-    // The prefixes closest to the keystrokes, whatever their frequency.
-    const prefixes = Array.from(nodes, (node, index) => ({
-      node,
-      cost: costs[index],
-    }))
-      .filter(({ node }) => (node === ROOT) === (beams.length === 1))
-      .sort(compareCosts)
-      .slice(0, SEARCH.completedPrefixCount);
+  private findCompletions(key: string, model: LanguageModel): ScoredWord[] {
     const words = new Map<number, ScoredWord>();
-    for (const prefix of prefixes) {
-      for (const word of model.findCompletions(
+    for (const prefix of this.findPrefixes(key)) {
+      const completions = model.findCompletions(
         prefix.node,
         MAX_COMPLETION_COUNT,
-      )) {
+      );
+      for (const word of completions) {
         if (!words.has(word)) {
-          const cost =
-            prefix.cost + RANKING.completion + model.getWordCost(word);
+          const cost = prefix.cost + model.getWordCost(word);
           words.set(word, { word, cost, isComplete: false });
         }
       }
     }
     return [...words.values()];
+  }
+
+  /** Returns the typed prefix and the likeliest other one, each with the cost of completing it. */
+  private findPrefixes(key: string): { node: number; cost: number }[] {
+    const { trie } = this.dictionary;
+    const { nodes, costs } = this.search.beams[key.length];
+    const typedNode = trie.findNode(key);
+    const prefixes =
+      typedNode === NOT_FOUND
+        ? []
+        : [
+            {
+              node: typedNode,
+              cost: this.getPrefixCost(key) + RANKING.completion,
+            },
+          ];
+    const index = nodes.findIndex(node => node !== typedNode && node !== ROOT);
+    if (key !== '' && index !== NOT_FOUND) {
+      const cost =
+        costs[index] + RANKING.completion + RANKING.inexactCompletion;
+      prefixes.push({ node: nodes[index], cost });
+    }
+    return prefixes;
   }
 
   private readLiteral(
@@ -169,7 +185,7 @@ export class WordDecoder {
       };
     }
     return {
-      cost: inputCost + model.getCorrectionCost(word),
+      cost: inputCost + model.getTypedWordCost(word),
       entry: {
         text: dictionary.getDisplayText(word),
         frequencyCost: dictionary.trie.getFrequencyCost(word),

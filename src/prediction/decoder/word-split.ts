@@ -11,6 +11,9 @@ export interface WordSplit {
 
 /** How many of a beam's best hypotheses are tried as the first word. */
 const FIRST_WORD_COUNT = 4;
+const MAX_FREQUENT_PAIR_COST = 1250;
+/** How much the first word must lower the cost of the second, in a less frequent pair. */
+const MIN_ASSOCIATION = 100;
 
 /**
  * Returns the likeliest reading of `key` as two words whose space was missed
@@ -41,19 +44,36 @@ export function findBestSplit(
         if (!trie.isWord(first)) {
           continue;
         }
+        const followingCost = model.getFollowingWordCost(first, second);
         const cost =
           beam.costs[index] +
           spaceCost +
           secondCost +
           model.getCorrectionCost(first) +
-          model.getFollowingWordCost(first, second);
-        if (!best || cost < best.cost) {
+          followingCost;
+        if (
+          (!best || cost < best.cost) &&
+          isUsualPair(trie, first, second, followingCost)
+        ) {
           best = { words: [first, second], cost };
         }
       }
     }
   }
   return best;
+}
+
+/** Compounds and names must not be split into any two words that happen to spell them. */
+function isUsualPair(
+  trie: Trie,
+  first: number,
+  second: number,
+  followingCost: number,
+): boolean {
+  return (
+    trie.getFrequencyCost(first) + followingCost <= MAX_FREQUENT_PAIR_COST ||
+    trie.getFrequencyCost(second) - followingCost >= MIN_ASSOCIATION
+  );
 }
 
 function findWordOrContraction(trie: Trie, key: string): number {

@@ -1,10 +1,12 @@
 /* eslint-disable no-bitwise -- Integer halving avoids a fractional intermediate. */
 
+type SortedArray = Int32Array | Uint16Array;
+
 export const NOT_FOUND = -1;
 
 /** Returns the first index in `[start, end)` whose value is at least `value`, or `end`. */
 export function findLowerBound(
-  values: Int32Array,
+  values: SortedArray,
   value: number,
   start: number,
   end: number,
@@ -22,7 +24,13 @@ export function findLowerBound(
   return low;
 }
 
-export function findIndex(values: Int32Array, value: number): number {
-  const index = findLowerBound(values, value, 0, values.length);
-  return values[index] === value ? index : NOT_FOUND;
+/** Returns the index of `value` in `[start, end)`, or `NOT_FOUND`. */
+export function findIndex(
+  values: SortedArray,
+  value: number,
+  start = 0,
+  end = values.length,
+): number {
+  const index = findLowerBound(values, value, start, end);
+  return index < end && values[index] === value ? index : NOT_FOUND;
 }

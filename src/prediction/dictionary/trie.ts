@@ -1,10 +1,11 @@
+import { BestTokens } from './best-tokens';
 import { STORED_COST_SCALE, type SectionReader } from './section-reader';
 import { NOT_FOUND } from './sorted-array';
 
 export const ROOT = 0;
 
 /** The value of `wordCosts` at a node where no word ends. */
-export const NO_WORD = 255;
+const NO_WORD = 255;
 
 /** The symbol of a character that is not in the alphabet. No node has it. */
 export const NO_SYMBOL = 0;
@@ -68,13 +69,40 @@ export class Trie {
     return NOT_FOUND;
   }
 
-  /** Returns the word whose lookup key is `key`, or `NOT_FOUND`. */
-  findWord(key: string): number {
+  /** Returns the node at the end of the path `key`, or `NOT_FOUND`. */
+  findNode(key: string): number {
     let node = ROOT;
     for (let index = 0; index < key.length && node !== NOT_FOUND; index++) {
       node = this.findChild(node, this.getSymbol(key[index]));
     }
+    return node;
+  }
+
+  /** Returns the word whose lookup key is `key`, or `NOT_FOUND`. */
+  findWord(key: string): number {
+    const node = this.findNode(key);
     return node !== NOT_FOUND && this.isWord(node) ? node : NOT_FOUND;
+  }
+
+  /** Returns the `maxCount` most frequent words below `prefix`. */
+  findFrequentWords(prefix: number, maxCount: number): number[] {
+    const { subtreeCosts, subtreeSizes, wordCosts } = this;
+    const best = new BestTokens(maxCount);
+    const end = this.getSubtreeEnd(prefix);
+    let { costLimit } = best;
+    let node = prefix + 1;
+    while (node < end) {
+      if (subtreeCosts[node] >= costLimit) {
+        node += subtreeSizes[node];
+        continue;
+      }
+      if (wordCosts[node] < costLimit) {
+        best.add(node, wordCosts[node]);
+        costLimit = best.costLimit;
+      }
+      node++;
+    }
+    return best.tokens;
   }
 
   /** Returns the characters on the path from the root to `target`. */

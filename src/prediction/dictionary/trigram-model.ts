@@ -1,29 +1,35 @@
-/* eslint-disable no-bitwise -- A table element packs a key above a one-byte cost. */
+/* eslint-disable no-bitwise -- A context record packs its key above a one-byte cost. */
+import { BestTokens } from './best-tokens';
 import { STORED_COST_SCALE, type SectionReader } from './section-reader';
-import { findLowerBound, NOT_FOUND } from './sorted-array';
+import { findIndex, findLowerBound, NOT_FOUND } from './sorted-array';
 
-/** The tokens listed after one context: `entries[start..end)`, sorted by token. */
-export interface Successors {
-  entries: Int32Array;
+interface NgramTable {
+  contexts: Int32Array;
+  /** The first row of each context, then the row count. */
+  offsets: Int32Array;
+  /** Each row's token, as an index into the model's successor list. */
+  successorIndexes: Uint16Array;
+  costs: Uint8Array;
+}
+
+/** The rows of one context, sorted by token. */
+interface RowRange {
+  table: NgramTable;
   start: number;
   end: number;
-  /** Added to the lower-order cost of a token that is not listed. */
+  /** Added to the lower-order cost of a token that has no row. */
   backoffCost: number;
 }
 
 export interface NgramContext {
-  bigrams: Successors;
-  trigrams: Successors;
-}
-
-interface NgramTable {
-  contexts: Int32Array;
-  offsets: Int32Array;
-  entries: Int32Array;
+  bigrams: RowRange;
+  trigrams: RowRange;
 }
 
 /** A back-off trigram model over integer tokens: words or characters. */
 export class TrigramModel {
+  /** The tokens that end an n-gram, sorted. */
+  private readonly successors: Int32Array;
   private readonly bigramTable: NgramTable;
   private readonly trigramTable: NgramTable;
 
@@ -32,34 +38,58 @@ export class TrigramModel {
     private readonly unigramCosts: Uint8Array,
     reader: SectionReader,
   ) {
+    this.successors = reader.readSection(Int32Array);
     this.bigramTable = readTable(reader);
     this.trigramTable = readTable(reader);
   }
 
   /** Looks up the last two tokens, either of which may be `NOT_FOUND`. */
   findContext(first: number, second: number): NgramContext {
-    const { entries, start, end } = findSuccessors(this.bigramTable, first);
+    // The key of a trigram context is the row of its two tokens in the bigram table.
+    const pairRow = findRow(
+      findRows(this.bigramTable, first),
+      findIndex(this.successors, second),
+    );
     return {
-      bigrams: findSuccessors(this.bigramTable, second),
-      trigrams: findSuccessors(
-        this.trigramTable,
-        findKey(entries, second, start, end),
-      ),
+      bigrams: findRows(this.bigramTable, second),
+      trigrams: findRows(this.trigramTable, pairRow),
     };
   }
 
+  /** False for a token that the model never saw after any context. */
+  isSuccessor(token: number): boolean {
+    return findIndex(this.successors, token) !== NOT_FOUND;
+  }
+
   getCost({ bigrams, trigrams }: NgramContext, token: number): number {
-    const trigramCost = findCost(trigrams, token);
-    if (trigramCost !== NOT_FOUND) {
-      return trigramCost;
+    const successorIndex = findIndex(this.successors, token);
+    const trigramRow = findRow(trigrams, successorIndex);
+    if (trigramRow !== NOT_FOUND) {
+      return trigrams.table.costs[trigramRow] * STORED_COST_SCALE;
     }
-    const bigramCost = findCost(bigrams, token);
+    const bigramRow = findRow(bigrams, successorIndex);
     return (
       trigrams.backoffCost +
-      (bigramCost !== NOT_FOUND
-        ? bigramCost
+      (bigramRow !== NOT_FOUND
+        ? bigrams.table.costs[bigramRow] * STORED_COST_SCALE
         : bigrams.backoffCost + this.unigramCosts[token] * STORED_COST_SCALE)
     );
+  }
+
+  /** Returns the likeliest tokens in `[firstToken, endToken)`: `maxCount` from each table. */
+  findSuccessors(
+    { bigrams, trigrams }: NgramContext,
+    firstToken: number,
+    endToken: number,
+    maxCount: number,
+  ): number[] {
+    const { successors } = this;
+    const first = findLowerBound(successors, firstToken, 0, successors.length);
+    const end = findLowerBound(successors, endToken, first, successors.length);
+    return [
+      ...findBestSuccessors(trigrams, first, end, maxCount),
+      ...findBestSuccessors(bigrams, first, end, maxCount),
+    ].map(index => successors[index]);
   }
 }
 
@@ -67,43 +97,50 @@ function readTable(reader: SectionReader): NgramTable {
   return {
     contexts: reader.readSection(Int32Array),
     offsets: reader.readSection(Int32Array),
-    entries: reader.readSection(Int32Array),
+    successorIndexes: reader.readSection(Uint16Array),
+    costs: reader.readSection(Uint8Array),
   };
 }
 
-function findSuccessors(
-  { contexts, offsets, entries }: NgramTable,
-  key: number,
-): Successors {
-  const index = findKey(contexts, key, 0, contexts.length);
-  if (index === NOT_FOUND) {
-    return { entries, start: 0, end: 0, backoffCost: 0 };
+function findRows(table: NgramTable, key: number): RowRange {
+  const { contexts, offsets } = table;
+  const index = findLowerBound(contexts, key << 8, 0, contexts.length);
+  if (index === contexts.length || contexts[index] >> 8 !== key) {
+    return { table, start: 0, end: 0, backoffCost: 0 };
   }
   const signedCost = (contexts[index] << 24) >> 24;
   return {
-    entries,
+    table,
     start: offsets[index],
     end: offsets[index + 1],
     backoffCost: signedCost * STORED_COST_SCALE,
   };
 }
 
-function findCost({ entries, start, end }: Successors, token: number): number {
-  const index = findKey(entries, token, start, end);
-  return index === NOT_FOUND
+function findRow(
+  { table, start, end }: RowRange,
+  successorIndex: number,
+): number {
+  return successorIndex === NOT_FOUND
     ? NOT_FOUND
-    : (entries[index] & 0xff) * STORED_COST_SCALE;
+    : findIndex(table.successorIndexes, successorIndex, start, end);
 }
 
-function findKey(
-  elements: Int32Array,
-  key: number,
-  start: number,
-  end: number,
-): number {
-  if (key === NOT_FOUND) {
-    return NOT_FOUND;
+function findBestSuccessors(
+  { table: { successorIndexes, costs }, start, end }: RowRange,
+  firstIndex: number,
+  endIndex: number,
+  maxCount: number,
+): number[] {
+  const best = new BestTokens(maxCount);
+  const firstRow = findLowerBound(successorIndexes, firstIndex, start, end);
+  const endRow = findLowerBound(successorIndexes, endIndex, firstRow, end);
+  let { costLimit } = best;
+  for (let row = firstRow; row < endRow; row++) {
+    if (costs[row] < costLimit) {
+      best.add(successorIndexes[row], costs[row]);
+      costLimit = best.costLimit;
+    }
   }
-  const index = findLowerBound(elements, key << 8, start, end);
-  return index < end && elements[index] >> 8 === key ? index : NOT_FOUND;
+  return best.tokens;
 }

@@ -5,7 +5,8 @@ from collections.abc import Iterable, Mapping
 import numpy as np
 
 from keyglot_dictionary.costs import FloatArray, IntArray
-from keyglot_dictionary.ngrams import Ngrams, TrigramModel, pack_tokens
+from keyglot_dictionary.ngrams import Ngrams, pack_tokens
+from keyglot_dictionary.trigram_model import TrigramModel
 
 WORD_BOUNDARY = 0
 _DISCOUNT = 0.75

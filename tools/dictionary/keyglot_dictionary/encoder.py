@@ -10,9 +10,10 @@ from keyglot_dictionary.bloom_filter import build_bloom_filter
 from keyglot_dictionary.character_model import train_character_model
 from keyglot_dictionary.costs import quantize_probabilities
 from keyglot_dictionary.folding import fold_word, get_case_mask
-from keyglot_dictionary.ngrams import TrigramModel, create_empty_ngrams
+from keyglot_dictionary.ngrams import create_empty_ngrams
 from keyglot_dictionary.source import SENTENCE_START, DictionarySource, WordEntry
 from keyglot_dictionary.trie import ROOT, Trie, build_trie
+from keyglot_dictionary.trigram_model import TrigramModel
 
 MAGIC = b"KGDC"
 FORMAT_VERSION = 1
@@ -21,7 +22,7 @@ _MAX_ALPHABET_SIZE = 255
 _MAX_CODE_UNIT = "\uffff"
 _MIN_UNLISTED_PROBABILITY = 0.005
 _SENTENCE_START_PROBABILITY = 0.1
-_WORDS_PER_CHARACTER_NGRAM = 10
+_WORDS_PER_CHARACTER_MODEL_BYTE = 2
 
 
 def encode_dictionary(source: DictionarySource) -> bytes:
@@ -55,7 +56,7 @@ def encode_dictionary(source: DictionarySource) -> bytes:
             build_bloom_filter(rare_keys),
             _pack("u1", quantize_probabilities(np.array([unlisted_probability]))),
             _pack("u1", quantize_probabilities(character_model.unigrams)),
-            *character_model.prune(len(entries) // _WORDS_PER_CHARACTER_NGRAM).encode(),
+            *character_model.prune(len(entries) // _WORDS_PER_CHARACTER_MODEL_BYTE).encode(),
             *_build_word_model(source, trie, entries_by_node).encode(),
         ]
     )
@@ -100,7 +101,7 @@ def _build_word_model(
         bigrams.select(bigrams.tokens[:, -1] != ROOT),
         trigrams.select(trigrams.tokens[:, -1] != ROOT),
     )
-    return model.prune(source.max_ngram_count)
+    return model.prune(source.max_ngram_bytes)
 
 
 def _pack(data_type: str, values: Iterable[int]) -> bytes:

@@ -43,4 +43,4 @@ class DictionarySource:
     words: Sequence[WordEntry]
     rare_words: Sequence[str] = ()
     ngrams: WordNgrams | None = None
-    max_ngram_count: int = 0
+    max_ngram_bytes: int = 0

@@ -11,7 +11,7 @@ from keyglot_dictionary.source import DictionarySource
 
 _PROJECT_DIRECTORY = Path(__file__).parents[2]
 _DEFAULT_OUTPUT = _PROJECT_DIRECTORY.parents[1] / "assets/dictionaries/en.dict"
-_MAX_NGRAM_COUNT = 830_000
+_MAX_NGRAM_BYTES = 4_300_000
 
 
 def build_english_dictionary() -> bytes:
@@ -19,7 +19,7 @@ def build_english_dictionary() -> bytes:
     vocabulary = build_vocabulary(_PROJECT_DIRECTORY / "sources", model.frequencies)
     ngrams = adapt_ngrams(model, vocabulary.words)
     return encode_dictionary(
-        DictionarySource("en", vocabulary.words, vocabulary.rare_words, ngrams, _MAX_NGRAM_COUNT)
+        DictionarySource("en", vocabulary.words, vocabulary.rare_words, ngrams, _MAX_NGRAM_BYTES)
     )
 
 

@@ -7,6 +7,7 @@ from string import ascii_lowercase
 _VOWELS = "aeiouy"
 _SIMILAR_LETTERS = (_VOWELS, "csz", "ck", "mn", "dt", "gj", "bp")
 _MIN_FREQUENCY_RATIO = 20
+_MIN_CHANCE_RATIO = 0.3
 _MIN_EDITED_LENGTH = 6
 _INFORMAL_SPELLING = re.compile(r"(.)\1\1")
 
@@ -15,9 +16,18 @@ def is_misspelling(word: str, frequency: float, correct_frequencies: Mapping[str
     """Return whether a much more frequent correct word is one typical slip away from `word`."""
     if _INFORMAL_SPELLING.search(word):
         return False
-    return any(
+    return _is_missed_space(word, frequency, correct_frequencies) or any(
         correct_frequencies.get(correction, 0) > frequency * _MIN_FREQUENCY_RATIO
         for correction in _generate_corrections(word)
+    )
+
+
+def _is_missed_space(word: str, frequency: float, correct_frequencies: Mapping[str, float]) -> bool:
+    """Return whether two correct words meet by chance about as often as `word` ("alot") occurs."""
+    return any(
+        correct_frequencies.get(word[:index], 0) * correct_frequencies.get(word[index:], 0)
+        > frequency * _MIN_CHANCE_RATIO
+        for index in range(1, len(word) - 2)
     )
 
 

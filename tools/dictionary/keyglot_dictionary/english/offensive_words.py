@@ -11,6 +11,7 @@ _ORDINARY_WORDS = frozenset(
 _ADDITIONAL_WORDS = frozenset(
     {"arse", "chink", "dumbass", "dyke", "gook", "jackass", "jap", "piss", "retard", "wanker"}
     | {"bitchy", "homo", "negroes", "pussies", "raped", "retarded", "slutty", "trannies"}
+    | {"chinaman", "chinamen", "hoe", "sext", "skank", "spaz", "squaw", "thot", "wop"}
 )
 _OFFENSIVE_ROOTS = re.compile(r"fuck|shit(?!ake|su|z)|^cunt|nigg(?!l|ard)|fagg|whore|bitch|^dickh")
 

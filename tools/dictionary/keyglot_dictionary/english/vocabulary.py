@@ -1,5 +1,6 @@
 """Selects the English words, their display forms and their frequencies."""
 
+import math
 import re
 from collections.abc import Mapping
 from dataclasses import dataclass
@@ -17,15 +18,23 @@ _MAX_WORD_COUNT = 100_000
 _SPOKEN_SHARE = 0.5
 # SCOWL sizes up to this one hold the words of an ordinary desk dictionary.
 _COMMON_SIZE = 50
+_EVERYDAY_SIZE = 35
+_RARE_SIZE = 70
 _MIN_COMMON_FREQUENCY = 2e-8
 _MIN_FREQUENCY = 2e-9
 # An unlisted word must be this many times more frequent than a listed one to be suggested.
 _UNLISTED_RANK_PENALTY = 8
 _POSSESSIVE_RANK_PENALTY = 5
 # Written text inflates short strings with initials, symbols and fragments.
-_MAX_FRAGMENT_LENGTH = 3
+_MAX_FRAGMENT_LENGTH = 2
 _FRAGMENT_DISCOUNT = 0.1
 _MIN_CONTRACTION_RATIO = 3
+# Model-labelled. The sources underrate these in chat, or list them only in capitals.
+_CHAT_WORDS = frozenset(
+    {"asap", "bc", "bday", "brb", "btw", "cuz", "fr", "fyi", "imo", "k", "lol", "np", "ok"}
+    | {"omg", "omw", "pls", "plz", "pm", "r", "rn", "tho", "thx", "ttyl", "ty", "u", "ur", "xx"}
+)
+_MIN_CHAT_FREQUENCY = 1e-5
 
 
 @dataclass(frozen=True)
@@ -39,6 +48,8 @@ def build_vocabulary(source_directory: Path, spoken: Mapping[str, float]) -> Voc
     spellings = read_spellings(source_directory / "scowl/usr/share/dict/scowl")
     offensive_words = read_offensive_words(source_directory / "naughty-words/en.json")
     frequencies = _remove_errors(_estimate_frequencies(spellings, spoken), spellings)
+    for word in _CHAT_WORDS:
+        frequencies[word] = max(frequencies.get(word, 0), _MIN_CHAT_FREQUENCY)
 
     ranked = sorted(
         frequencies,
@@ -52,7 +63,11 @@ def build_vocabulary(source_directory: Path, spoken: Mapping[str, float]) -> Voc
         )
         for word in ranked[:_MAX_WORD_COUNT]
     ]
-    rare_words = [word for word in ranked[_MAX_WORD_COUNT:] if not word.endswith("'s")]
+    rare_words = [
+        word
+        for word in ranked[_MAX_WORD_COUNT:]
+        if not word.endswith("'s") and not _is_obscure(frequencies[word], spellings.get(word, []))
+    ]
     return Vocabulary(words, rare_words)
 
 
@@ -98,6 +113,10 @@ def _is_common(spelling: Spelling) -> bool:
     return spelling.size <= _COMMON_SIZE and is_plain_word and not is_letter
 
 
+def _is_obscure(frequency: float, variants: list[Spelling]) -> bool:
+    return frequency <= _MIN_FREQUENCY and all(variant.size > _RARE_SIZE for variant in variants)
+
+
 def _get_rank_penalty(word: str, spellings: Mapping[str, list[Spelling]]) -> int:
     penalty = 1 if word in spellings else _UNLISTED_RANK_PENALTY
     return penalty * (_POSSESSIVE_RANK_PENALTY if word.endswith("'s") else 1)
@@ -107,7 +126,15 @@ def _select_display_form(word: str, spellings: Mapping[str, list[Spelling]]) -> 
     """Capitalize only when no ordinary lower-case word has the same letters."""
     if word == "i":
         return "I"
+    if len(word) == 1 or word in _CHAT_WORDS:
+        return word
     variants = spellings.get(word, [])
-    if not variants or any(variant.text == word and _is_common(variant) for variant in variants):
+    lower_sizes = [variant.size for variant in variants if variant.text == word]
+    if not variants or min(lower_sizes, default=math.inf) <= _get_max_lower_case_size(word):
         return word
     return variants[0].text
+
+
+def _get_max_lower_case_size(word: str) -> int:
+    """Short words are often abbreviations, which any lower-case listing should protect."""
+    return _RARE_SIZE if len(word) <= _MAX_FRAGMENT_LENGTH else _EVERYDAY_SIZE
