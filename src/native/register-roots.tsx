@@ -1,8 +1,23 @@
+import { type ReactNode, useEffect, useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
-import { createCore } from '../core/core';
+import { type Core, createCore } from '../core/core';
 import { KeyboardRoot } from '../keyboard/KeyboardRoot';
 import type { Services } from '../services/services';
+
+interface SettingsGateProps {
+  core: Core;
+  children: ReactNode;
+}
+
+/** Leaves the window's own background on show, so that no frame or key uses the default settings. */
+function SettingsGate({ core, children }: SettingsGateProps) {
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    core.settings.whenLoaded.then(() => setIsLoaded(true));
+  }, [core]);
+  return isLoaded ? children : null;
+}
 
 /**
  * Registers the roots that MainActivity and KeyglotInputMethodService start, on one core.
@@ -12,11 +27,19 @@ export function registerRoots(services: Services): void {
   const core = createCore(services);
 
   function Companion() {
-    return <App core={core} />;
+    return (
+      <SettingsGate core={core}>
+        <App core={core} />
+      </SettingsGate>
+    );
   }
 
   function Keyboard() {
-    return <KeyboardRoot core={core} />;
+    return (
+      <SettingsGate core={core}>
+        <KeyboardRoot core={core} />
+      </SettingsGate>
+    );
   }
 
   AppRegistry.registerComponent('Keyglot', () => Companion);
