@@ -67,5 +67,5 @@ export function createKeyPresser({ keypad, touches }: KeyboardModel) {
     return keyId;
   }
 
-  return { press, slideTo, slideBy, lift, tap, revealKey };
+  return { getCenter, press, slideTo, slideBy, lift, tap, revealKey };
 }

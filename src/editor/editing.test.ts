@@ -247,7 +247,7 @@ describe('onHostEdit', () => {
     field.setText('');
     await settle();
 
-    expect(listener).toHaveBeenCalled();
+    expect(listener).toHaveBeenCalledWith('host');
   });
 
   test('does not fire for replaceHostText', async () => {

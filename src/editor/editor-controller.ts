@@ -12,7 +12,7 @@ import { learnText } from './learning';
 import { setIfChanged } from './set-if-changed';
 import { createSuggester, type Suggestion } from './suggestions';
 import type { TextBuffer } from './text-buffer';
-import type { PanelEditor } from './types';
+import type { EditOrigin, PanelEditor } from './types';
 import { createLanguageSelector } from './typing-language';
 import { createTypingSession } from './typing-session';
 import { getDeletableWords } from './words';
@@ -41,7 +41,7 @@ export function createEditorController(core: Core): EditorController {
   const { services, settings, vocabulary } = core;
   const suggester = createSuggester(core);
   const languageSelector = createLanguageSelector(core);
-  const hostEditListeners = new Set<() => void>();
+  const hostEditListeners = new Set<(origin: EditOrigin) => void>();
   const focusedBuffer = createStore<TextBuffer | null>(() => null);
   const isAutoShifted = createStore(() => false);
   let host = connectHost(services.editor.info.getState());
@@ -68,7 +68,7 @@ export function createEditorController(core: Core): EditorController {
       }
       resetSession();
     }
-    notifyHostEdit();
+    notifyHostEdit('host');
   }
 
   function resolveInput(): InputState {
@@ -112,13 +112,13 @@ export function createEditorController(core: Core): EditorController {
     }
   }
 
-  function notifyHostEdit(): void {
-    hostEditListeners.forEach(listener => listener());
+  function notifyHostEdit(origin: EditOrigin): void {
+    hostEditListeners.forEach(listener => listener(origin));
   }
 
   function finishEdit(): void {
     if (bufferTarget === null) {
-      notifyHostEdit();
+      notifyHostEdit('keyboard');
     }
     publishContext();
   }
@@ -172,7 +172,7 @@ export function createEditorController(core: Core): EditorController {
       buffer.onSubmit?.();
     } else if (enterAction.name === 'enter') {
       host.sendKey('enter');
-      notifyHostEdit();
+      notifyHostEdit('keyboard');
     } else {
       host.performAction(enterAction.actionId);
     }
@@ -197,7 +197,7 @@ export function createEditorController(core: Core): EditorController {
     }
     restartSession();
     if (info?.isRestart) {
-      notifyHostEdit();
+      notifyHostEdit('host');
     }
   });
   services.keyboardWindow.state.subscribe((state, previousState) => {
@@ -249,7 +249,7 @@ export function createEditorController(core: Core): EditorController {
     },
     insertIntoHost(text) {
       host.insert(text);
-      notifyHostEdit();
+      notifyHostEdit('keyboard');
       resetSession();
     },
     replaceHostText(expected, text) {

@@ -89,6 +89,10 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
     language: TypingLanguageCode,
     isCapitalized: boolean,
   ): void {
+    // Before `load`, even the emoji table must stay unevaluated.
+    if (predictor === null) {
+      return;
+    }
     let items: Suggestion[] = [];
     if (word?.typed === '') {
       items = listNextWords(word).map(text => ({

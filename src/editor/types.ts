@@ -2,6 +2,9 @@ import type { SurroundingText } from '../services/editor';
 import type { ReadonlyStore, Unsubscribe } from '../services/store';
 import type { TextBuffer } from './text-buffer';
 
+/** `keyboard`: a key, a suggestion or an insertion. `host`: a restart, an edit or a cursor move. */
+export type EditOrigin = 'keyboard' | 'host';
+
 /** What panels use of the editor controller. */
 export interface PanelEditor {
   /** The panel buffer that the keys type into; null while they type into the host field. */
@@ -22,5 +25,5 @@ export interface PanelEditor {
    * Fires when the host field's text may have changed through a key, a paste or the host
    * itself (Send, restarted input). It does not fire for `replaceHostText`.
    */
-  onHostEdit(listener: () => void): Unsubscribe;
+  onHostEdit(listener: (origin: EditOrigin) => void): Unsubscribe;
 }

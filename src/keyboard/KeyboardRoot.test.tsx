@@ -8,9 +8,13 @@ async function renderKeyboard(fieldOptions?: TestFieldOptions) {
   phone.editor.holdSelectionUpdates();
   phone.isScreenReaderEnabled.setState(true);
   const field = phone.focusField(fieldOptions);
+  jest.useFakeTimers();
   await render(<KeyboardRoot core={core} />);
+  await act(() => jest.runOnlyPendingTimersAsync());
   return { phone, core, field };
 }
+
+afterEach(() => jest.useRealTimers());
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });

@@ -10,6 +10,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Space from 'lucide-react-native/icons/space';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from '../../components/Icon';
 import type { EnterAction } from '../../editor/field-traits';
@@ -69,7 +70,10 @@ function ShiftFace({ shift }: { shift: ShiftState }) {
   );
 }
 
-function KeyFace({ content, appearance }: FaceProps<KeyContent>) {
+const KeyFace = memo(function KeyFaceView({
+  content,
+  appearance,
+}: FaceProps<KeyContent>) {
   const { shift, enterAction } = appearance;
   switch (content.kind) {
     case 'character':
@@ -107,7 +111,7 @@ function KeyFace({ content, appearance }: FaceProps<KeyContent>) {
         <KeyLabel text={content.label ?? ''} fontSize={14} isStrong isWord />
       );
   }
-}
+});
 
 function getFillClass({ kind }: KeyContent): string {
   if (kind === 'enter') {

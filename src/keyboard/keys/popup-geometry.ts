@@ -32,8 +32,17 @@ export function createPopup(
   const columnCount = Math.ceil(texts.length / rowCount);
   const width = columnCount * cellWidth;
   const keyCenter = keyFrame.x + keyFrame.width / 2;
+  const centerLeft = keyCenter - cellWidth / 2;
+  const countCells = (distance: number) =>
+    Math.max(0, Math.floor((distance - POPUP_PADDING) / cellWidth));
+  // Near an edge the popup moves by whole cells, so that the first choice stays above the key.
+  const leftCount = clamp(
+    Math.floor((columnCount - 1) / 2),
+    columnCount - 1 - countCells(gridWidth - centerLeft - cellWidth),
+    countCells(centerLeft),
+  );
   const left = clamp(
-    keyCenter - (Math.floor((columnCount - 1) / 2) + 0.5) * cellWidth,
+    centerLeft - leftCount * cellWidth,
     POPUP_PADDING,
     gridWidth - width - POPUP_PADDING,
   );
