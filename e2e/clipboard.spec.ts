@@ -229,6 +229,21 @@ test.describe('in a chat', () => {
     await expect(clipboard.pasteChip).toBeHidden();
   });
 
+  test('the paste chip pastes where the user then places the cursor', async ({
+    phone,
+    keyboard,
+  }) => {
+    await phone.openChat('world');
+    await phone.copyText('hello ');
+    await keyboard.getButton('Paste hello').waitFor();
+
+    await phone.messageField.press('Home');
+    await expect(keyboard.getKey('q')).toContainText('Q');
+    await keyboard.getButton('Paste hello').tap();
+
+    await expect(phone.messageField).toHaveValue('hello world');
+  });
+
   test('a clip that is ten minutes old gets no paste chip', async ({
     phone,
     keyboard,

@@ -13,7 +13,6 @@ export const clipboard = {
   'clipboard.image': 'Copied image',
   'clipboard.screenshot': 'Screenshot',
   'clipboard.damaged': 'This item can’t be read',
-  'clipboard.entryHint': 'Pastes it. Hold to pin or delete.',
   'clipboard.actions': 'Pin or delete',
   'clipboard.paste': 'Paste',
   'clipboard.pin': 'Pin',

@@ -34,6 +34,7 @@ export function ClipTile({ item, onPress, onLongPress }: ClipTileProps) {
   const label = entryItem
     ? describeEntry(entryItem.entry)
     : t('clipboard.screenshot');
+  const openActions = entryItem ? () => onLongPress(entryItem) : undefined;
   const isDamaged = entryItem?.entry.kind === 'damaged';
   const heightClass = image ? 'min-h-[128px]' : 'min-h-[60px]';
   const outlineClass = hasOutlines ? 'border border-border' : '';
@@ -43,9 +44,12 @@ export function ClipTile({ item, onPress, onLongPress }: ClipTileProps) {
       testID="clip"
       role="button"
       aria-label={label}
-      accessibilityHint={entryItem ? t('clipboard.entryHint') : undefined}
+      accessibilityActions={
+        openActions && [{ name: 'longpress', label: t('clipboard.actions') }]
+      }
+      onAccessibilityAction={openActions}
       onPress={() => onPress(item)}
-      onLongPress={entryItem ? () => onLongPress(entryItem) : undefined}
+      onLongPress={openActions}
       className={`grow flex-row items-start gap-2 overflow-hidden rounded-xl bg-card px-3 py-2.5 active:opacity-70 ${heightClass} ${outlineClass}`}
     >
       {image && (
@@ -64,7 +68,7 @@ export function ClipTile({ item, onPress, onLongPress }: ClipTileProps) {
           size="label"
           tone={isDamaged ? 'mutedText' : 'text'}
           numberOfLines={2}
-          className="flex-1 select-none"
+          className="flex-1"
         >
           {label}
         </AppText>

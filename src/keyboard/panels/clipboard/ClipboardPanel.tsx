@@ -87,7 +87,7 @@ export function ClipboardPanel() {
       <BottomRow>
         <Icon glyph={Lock} size={14} tone="mutedText" />
         <AppText
-          size="caption"
+          size="micro"
           tone="mutedText"
           numberOfLines={1}
           className="shrink"

@@ -36,7 +36,7 @@ export function EntryActions({ item, onClose, onError }: EntryActionsProps) {
             <Thumbnail source={image} resizeMode="contain" />
           </View>
         ) : (
-          <AppText numberOfLines={4} className="shrink select-none px-1">
+          <AppText numberOfLines={4} className="shrink px-1">
             {describeEntry(entry)}
           </AppText>
         )}

@@ -133,7 +133,12 @@ export function PasteChip({ children }: PasteChipProps) {
       return;
     }
     const timer = setTimeout(dismissPasteOffer, expiresAt - Date.now());
-    const unsubscribe = editor.onHostEdit(dismissPasteOffer);
+    const unsubscribe = editor.onHostEdit(origin => {
+      // Placing the cursor, or a restart by the host, often comes just before the paste.
+      if (origin === 'keyboard') {
+        dismissPasteOffer();
+      }
+    });
     return () => {
       clearTimeout(timer);
       unsubscribe();

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { Emoji } from '../../../emoji/types';
+import { t } from '../../../i18n';
 import { CELL_SIZE } from './grid-rows';
 
 export interface EmojiHandlers {
@@ -35,12 +36,16 @@ export const EmojiCell = memo(function EmojiCellView({
       aria-label={label}
       onPress={() => onSelect(emoji, variant)}
       onLongPress={onLongPress}
+      accessibilityActions={
+        onLongPress && [{ name: 'longpress', label: t('emoji.skinTones') }]
+      }
+      onAccessibilityAction={onLongPress}
       className="items-center justify-center rounded-lg active:bg-control"
       style={{ width, height: CELL_SIZE }}
     >
       <Text
         allowFontScaling={false}
-        className="select-none text-[27px] leading-[36px] text-text"
+        className="text-[27px] leading-[36px] text-text"
       >
         {variant}
       </Text>
