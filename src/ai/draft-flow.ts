@@ -95,12 +95,7 @@ export function createDraftFlow({
       const text = restoreWhitespace(draft, output);
       const isCurrent = () => flow.state.getState().result === result;
       isApplying = true;
-      const isReplaced = await replaceDraft(
-        editor,
-        draft,
-        text,
-        isCurrent,
-      );
+      const isReplaced = await replaceDraft(editor, draft, text, isCurrent);
       isApplying = false;
       if (isReplaced && isCurrent()) {
         reset();

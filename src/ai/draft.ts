@@ -107,6 +107,8 @@ export async function replaceDraft(
   const field = await readAroundDraft(editor, draft);
   const expected = field && locateDraft(draft, field);
   return (
-    expected !== null && isCurrent() && editor.replaceHostText(expected, text).catch(() => false)
+    expected !== null &&
+    isCurrent() &&
+    editor.replaceHostText(expected, text).catch(() => false)
   );
 }

@@ -12,7 +12,8 @@ export interface WordDiff {
 }
 
 /** The comparison takes time quadratic in the number of inserted and deleted tokens. */
-const MAX_EDIT_LENGTH = 240;
+const MAX_WORD_EDIT_LENGTH = 180;
+const MAX_SENTENCE_EDIT_LENGTH = 60;
 
 /** Thai, kana and Han: without spaces between words, each character is a token. */
 const UNSPACED = '\\u0e01-\\u0e5b\\u3041-\\u30ff\\u3400-\\u9fff';
@@ -36,11 +37,12 @@ function compareTokens(
   original: string,
   corrected: string,
   pattern: RegExp,
+  maxEditLength: number,
 ): DiffPart[] | undefined {
   const changes = diffArrays(
     original.match(pattern) ?? [],
     corrected.match(pattern) ?? [],
-    { maxEditLength: MAX_EDIT_LENGTH },
+    { maxEditLength },
   );
   return changes?.map(({ added, removed, value }) => {
     const changedKind = added ? 'inserted' : 'deleted';
@@ -59,13 +61,23 @@ function countCorrections(parts: readonly DiffPart[]): number {
   ).length;
 }
 
-/** Compares word by word; texts that differ in hundreds of words, sentence by sentence. */
+/** Compares word by word; texts that differ in too many words, sentence by sentence. */
 export function computeWordDiff(original: string, corrected: string): WordDiff {
-  const wordParts = compareTokens(original, corrected, TOKEN);
+  const wordParts = compareTokens(
+    original,
+    corrected,
+    TOKEN,
+    MAX_WORD_EDIT_LENGTH,
+  );
   if (wordParts !== undefined) {
     return { parts: wordParts, correctionCount: countCorrections(wordParts) };
   }
-  const parts = compareTokens(original, corrected, SENTENCE) ?? [
+  const parts = compareTokens(
+    original,
+    corrected,
+    SENTENCE,
+    MAX_SENTENCE_EDIT_LENGTH,
+  ) ?? [
     { kind: 'deleted', text: original },
     { kind: 'inserted', text: corrected },
   ];

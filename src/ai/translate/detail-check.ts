@@ -2,8 +2,7 @@ import { LinkifyIt } from 'linkify-it';
 import { findMissingNumbers } from './number-check';
 
 /** A Latin name ends where another script begins, since Chinese or Korean text may touch it. */
-const MENTION =
-  /(?<![\w@])@(?:[\wÀ-ɏ]+(?:\.[\wÀ-ɏ]+)*|[\p{L}\p{M}\p{N}_]+)/gu;
+const MENTION = /(?<![\w@])@(?:[\wÀ-ɏ]+(?:\.[\wÀ-ɏ]+)*|[\p{L}\p{M}\p{N}_]+)/gu;
 
 const linkFinder = new LinkifyIt({ fuzzyLink: true });
 
@@ -16,7 +15,10 @@ function containsDetail(text: string, detail: string): boolean {
 }
 
 function removeAll(text: string, details: readonly string[]): string {
-  return details.reduce((rest, detail) => rest.replace(detail, '\n'), text);
+  // Longest first, so that a short link does not break up a longer one that contains it.
+  return [...details]
+    .sort((left, right) => right.length - left.length)
+    .reduce((rest, detail) => rest.replaceAll(detail, '\n'), text);
 }
 
 /**
@@ -29,7 +31,7 @@ export function findMissingDetails(
 ): string[] {
   const links = (linkFinder.match(draft) ?? []).map(link => link.raw);
   const mentions = removeAll(draft, links).match(MENTION) ?? [];
-  const addresses = [...links, ...mentions];
+  const addresses = [...new Set([...links, ...mentions])];
   const missingDetails = [
     ...addresses.filter(address => !containsDetail(translation, address)),
     ...findMissingNumbers(

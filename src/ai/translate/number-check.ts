@@ -14,7 +14,8 @@ const NUMBER = /\p{Nd}+(?:[.,:'’/\-–h\u00a0\u202f\u2009٫٬，．： ]\p{Nd}
 /** These two match text whose digits are ASCII. */
 const TIME = /^(\d{1,2})[:：h](\d\d)$/;
 /** One value with thousands separators or decimals, as opposed to a date, a range or a list. */
-const AMOUNT = /^\d+(?:[^\d:：h/\-–]\d{2,3})*[^\d:：h/\-–]\d{3}(?:[.,٫]\d+)?$|^\d+[.,٫]\d+$/;
+const AMOUNT =
+  /^\d+(?:[^\d:：h/\-–]\d{2,3})*[^\d:：h/\-–]\d{3}(?:[.,٫]\d+)?$|^\d+[.,٫]\d+$/;
 
 function toAsciiDigits(text: string): string {
   return text.replace(/\p{Nd}/gu, digit => {
@@ -51,7 +52,11 @@ function isPresent(number: string, readings: ReadonlySet<string>): boolean {
   if (time !== null) {
     const hour = Number(time[1]);
     const minute = Number(time[2]);
-    const hours = [hour, hour + HOURS_ON_CLOCK_FACE, hour - HOURS_ON_CLOCK_FACE];
+    const hours = [
+      hour,
+      hour + HOURS_ON_CLOCK_FACE,
+      hour - HOURS_ON_CLOCK_FACE,
+    ];
     return hours.some(hasValue) && (minute === 0 || hasValue(minute));
   }
   // The parts of a date, a range or a list may be reordered or separated by words.
