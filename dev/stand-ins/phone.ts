@@ -44,6 +44,7 @@ export function createPhone(options: PhoneOptions) {
   }));
   const keyboardWindow = createStore(() => ({
     isVisible: false,
+    isScreenLocked: false,
     screenHeight: 800,
   }));
   const isOnline = createStore(() => true);

@@ -66,7 +66,11 @@ function createNativeModules() {
     },
     KeyglotKeyboardWindow: {
       onStateChange: createEvent(),
-      getState: mockResult({ isVisible: false, screenHeight: 800 }),
+      getState: mockResult({
+        isVisible: false,
+        isScreenLocked: false,
+        screenHeight: 800,
+      }),
       setHeight: mockResult(),
       setBackgroundColor: mockResult(),
       switchToNextKeyboard: mockResult(),

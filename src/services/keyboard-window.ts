@@ -2,6 +2,8 @@ import type { ReadonlyStore } from './store';
 
 export interface KeyboardWindowState {
   isVisible: boolean;
+  /** True while the phone needs its PIN or biometrics, as in a notification reply on the lock screen. */
+  isScreenLocked: boolean;
   /** Height in dp of the display area that the keyboard shares with the host app. */
   screenHeight: number;
 }

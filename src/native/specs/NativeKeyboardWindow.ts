@@ -4,7 +4,11 @@ import {
   TurboModuleRegistry,
 } from 'react-native';
 
-type WindowState = { isVisible: boolean; screenHeight: number };
+type WindowState = {
+  isVisible: boolean;
+  isScreenLocked: boolean;
+  screenHeight: number;
+};
 
 export interface Spec extends TurboModule {
   readonly onStateChange: CodegenTypes.EventEmitter<WindowState>;
