@@ -1,5 +1,4 @@
-import { test } from './support/clipboard-driver';
-import { expect } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 const createClips = (count: number) =>
   Array.from({ length: count }, (_, index) => `clip ${index + 1}`);

@@ -1,9 +1,6 @@
 import { THEME_NAMES } from '../../src/theme/palettes';
-import {
-  type ClipboardDriver,
-  swipeUp,
-  test,
-} from '../support/clipboard-driver';
+import { type ClipboardDriver, swipeUp } from '../support/clipboard-driver';
+import { test } from '../support/fixtures';
 
 async function fillHistory(clipboard: ClipboardDriver): Promise<void> {
   await clipboard.addPins([

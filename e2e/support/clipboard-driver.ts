@@ -1,6 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 import { createSampleImage } from '../../dev/stand-ins/images';
-import { test as base } from './fixtures';
 
 const SWIPE_STEP_COUNT = 8;
 /** A finger that rests before it lifts starts no fling. */
@@ -130,7 +129,3 @@ export async function swipeUp(list: Locator): Promise<void> {
   });
   await session.detach();
 }
-
-export const test = base.extend<{ clipboard: ClipboardDriver }>({
-  clipboard: ({ page }, use) => use(new ClipboardDriver(page)),
-});

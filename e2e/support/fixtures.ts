@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { ClipboardDriver } from './clipboard-driver';
 import { CompanionDriver } from './companion-driver';
 import { KeyboardDriver } from './keyboard-driver';
 import { PhoneDriver } from './phone-driver';
@@ -10,6 +11,7 @@ export const test = base.extend<{
   phone: PhoneDriver;
   keyboard: KeyboardDriver;
   companion: CompanionDriver;
+  clipboard: ClipboardDriver;
 }>({
   phone: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];
@@ -21,4 +23,5 @@ export const test = base.extend<{
   },
   keyboard: ({ page }, use) => use(new KeyboardDriver(page)),
   companion: ({ page, phone }, use) => use(new CompanionDriver(page, phone)),
+  clipboard: ({ page }, use) => use(new ClipboardDriver(page)),
 });
