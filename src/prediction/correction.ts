@@ -40,8 +40,13 @@ export function selectCorrection(
   if (!best || best.isOffensive) {
     return null;
   }
-  const literalCost = literals.map(({ cost }) => cost).reduce(combineCosts);
-  return best.cost + getMargin(key, isListed) < literalCost ? best : null;
+  const costLimit = literals
+    .map(
+      ({ cost, margin }) =>
+        cost - (key.length === 1 ? CORRECTION_MARGIN.singleLetter : margin),
+    )
+    .reduce(combineCosts);
+  return best.cost < costLimit ? best : null;
 }
 
 /** A word of one language is never corrected into another, except to add its accents. */
@@ -71,11 +76,4 @@ function undoesDeliberateInput(
     (key.includes("'") && !replacement.includes("'")) ||
     (isListed && replacement === key.replace(FINAL_REPEATS, '$1'))
   );
-}
-
-function getMargin(key: string, isListed: boolean): number {
-  if (key.length === 1) {
-    return CORRECTION_MARGIN.singleLetter;
-  }
-  return isListed ? CORRECTION_MARGIN.listedWord : 0;
 }

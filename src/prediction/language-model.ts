@@ -5,12 +5,11 @@ import { NOT_FOUND } from './dictionary/sorted-array';
 import { ROOT } from './dictionary/trie';
 import type { NgramContext } from './dictionary/trigram-model';
 import { foldWord } from './folding';
-import { RANKING, UNLISTED } from './parameters';
+import { RANKING } from './parameters';
+import { getUnlistedSpellingCost } from './unlisted-word';
 
 const SENTENCE_START = ROOT;
-const WORD_BOUNDARY = 0;
 const EVEN_ODDS = convertToCost(0.5);
-const REPEATED_LETTERS = /(.)\1{2,}/g;
 
 /** One dictionary's word probabilities after one context. */
 export class LanguageModel {
@@ -79,18 +78,12 @@ export class LanguageModel {
 
   /** Returns the cost of a word that is not in the trie, from its spelling. */
   getUnlistedWordCost(key: string): number {
-    const { dictionary } = this;
     const { bigrams, trigrams } = this.ngrams;
-    const spellingCost = this.getSpellingCost(
-      key.replace(REPEATED_LETTERS, '$1'),
-    );
     return (
       bigrams.backoffCost +
       trigrams.backoffCost +
-      dictionary.unlistedWordCost +
-      UNLISTED.surcharge +
-      Math.round((spellingCost * UNLISTED.spellingPercent) / 100) -
-      (dictionary.isRareWord(key) ? UNLISTED.rareWordBonus : 0)
+      this.dictionary.unlistedWordCost +
+      getUnlistedSpellingCost(this.dictionary, key)
     );
   }
 
@@ -105,23 +98,5 @@ export class LanguageModel {
         : []),
       ...trie.findFrequentWords(prefix, count),
     ];
-  }
-
-  private getSpellingCost(key: string): number {
-    const { trie, characterModel } = this.dictionary;
-    let cost = 0;
-    let first = NOT_FOUND;
-    let second = WORD_BOUNDARY;
-    for (let index = 0; index <= key.length; index++) {
-      const symbol =
-        index < key.length ? trie.getSymbol(key[index]) : WORD_BOUNDARY;
-      cost += characterModel.getCost(
-        characterModel.findContext(first, second),
-        symbol,
-      );
-      first = second;
-      second = symbol;
-    }
-    return cost;
   }
 }

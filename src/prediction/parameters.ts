@@ -8,19 +8,19 @@ export const TOUCH = {
   scaleY: 0.2,
   /** People aim slightly below the centre of a key. */
   offsetY: 0.04,
-  degreesOfFreedom: 10,
+  degreesOfFreedom: 16,
 };
 
 /** The cost of each kind of typing and spelling error. */
 export const EDIT = {
   substitution: 1000,
-  similarSubstitution: 650,
+  similarSubstitution: 750,
   missedAccent: 100,
-  insertion: 950,
+  insertion: 850,
   vowelInsertion: 800,
   repeatedInsertion: 600,
-  omission: 700,
-  vowelOmission: 600,
+  omission: 600,
+  vowelOmission: 500,
   repeatedOmission: 400,
   apostropheOmission: 120,
   firstLetterSurcharge: 100,
@@ -55,8 +55,12 @@ export const UNLISTED = {
   surcharge: 300,
   /** Percentage of the character model's cost that counts. */
   spellingPercent: 80,
-  /** Subtracted for a word in the rare-word filter. */
-  rareWordBonus: 500,
+  /** No string costs more per letter than random letters do, as in an acronym. */
+  maxLetterCost: 330,
+  /** Added to a word that is read as the start of a listed word plus a new ending. */
+  newEnding: 200,
+  /** Added to a word in the rare-word filter. */
+  rareWord: 200,
   /** Subtracted for capitals that the position in the sentence does not explain. */
   nameBonus: 600,
 };
@@ -66,6 +70,8 @@ export const CORRECTION_MARGIN = {
   /** One letter is too little evidence, and chat uses many of them as words. */
   singleLetter: 500,
   listedWord: 150,
+  /** In a dictionary without n-grams, where only frequency speaks against the word. */
+  listedWordWithoutContext: 300,
 };
 
 export const PERSONAL = {

@@ -5,7 +5,7 @@ import { NOT_FOUND } from '../dictionary/sorted-array';
 import { NO_SYMBOL, ROOT } from '../dictionary/trie';
 import { foldWord } from '../folding';
 import type { LanguageModel } from '../language-model';
-import { EDIT, RANKING, UNLISTED } from '../parameters';
+import { CORRECTION_MARGIN, EDIT, RANKING, UNLISTED } from '../parameters';
 import type { KeyPoint } from '../types';
 import { BeamSearch } from './beam-search';
 import { findBestSplit } from './word-split';
@@ -21,6 +21,8 @@ export interface TypedWord {
 /** The typed word taken at face value, in one language. */
 export interface Literal {
   cost: number;
+  /** How much less than `cost` a correction must cost. */
+  margin: number;
   /** The dictionary's entry, or null for an unlisted word. */
   entry: { text: string; frequencyCost: number; isOffensive: boolean } | null;
   /** False when it has a digit, a symbol or a letter that the language lacks. */
@@ -174,10 +176,13 @@ export class WordDecoder {
     const { dictionary } = this;
     const inputCost =
       this.getPrefixCost(key) - (isNameLike ? UNLISTED.nameBonus : 0);
-    const unlistedCost = model.getUnlistedWordCost(key);
+    const listedMargin = dictionary.wordModel.hasNgrams()
+      ? CORRECTION_MARGIN.listedWord
+      : CORRECTION_MARGIN.listedWordWithoutContext;
     if (word === NOT_FOUND) {
       return {
-        cost: inputCost + unlistedCost,
+        cost: inputCost + model.getUnlistedWordCost(key),
+        margin: dictionary.rareWords.has(key) ? listedMargin : 0,
         entry: null,
         isInAlphabet: [...key].every(
           character => dictionary.trie.getSymbol(character) !== NO_SYMBOL,
@@ -186,6 +191,7 @@ export class WordDecoder {
     }
     return {
       cost: inputCost + model.getTypedWordCost(word),
+      margin: listedMargin,
       entry: {
         text: dictionary.getDisplayText(word),
         frequencyCost: dictionary.trie.getFrequencyCost(word),

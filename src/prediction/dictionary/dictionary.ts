@@ -1,7 +1,7 @@
 import type { LanguageCode } from '../../api/types';
 import { composeHangul } from '../folding';
 import { applyCaseMask } from '../letter-case';
-import { isInBloomFilter } from './bloom-filter';
+import { BloomFilter } from './bloom-filter';
 import { SectionReader, STORED_COST_SCALE } from './section-reader';
 import { findIndex, NOT_FOUND } from './sorted-array';
 import { Trie } from './trie';
@@ -10,6 +10,8 @@ import { TrigramModel } from './trigram-model';
 /** One language's file, read in place. docs/prediction.md specifies the format. */
 export class Dictionary {
   readonly trie: Trie;
+  /** Valid spellings that are too rare to suggest. */
+  readonly rareWords: BloomFilter;
   /** The cost of the next word being any word outside `trie`. */
   readonly unlistedWordCost: number;
   /** Its tokens are symbols; symbol 0 is the word boundary. */
@@ -19,7 +21,6 @@ export class Dictionary {
   private readonly casedWords: Int32Array;
   private readonly caseMasks: Uint16Array;
   private readonly offensiveWords: Int32Array;
-  private readonly rareWordFilter: Uint8Array;
 
   /** Throws when `buffer` is not a complete file of the supported version. */
   constructor(readonly language: LanguageCode, buffer: ArrayBuffer) {
@@ -28,7 +29,7 @@ export class Dictionary {
     this.casedWords = reader.readSection(Int32Array);
     this.caseMasks = reader.readSection(Uint16Array);
     this.offensiveWords = reader.readSection(Int32Array);
-    this.rareWordFilter = reader.readSection(Uint8Array);
+    this.rareWords = new BloomFilter(reader.readSection(Uint8Array));
     this.unlistedWordCost =
       reader.readSection(Uint8Array)[0] * STORED_COST_SCALE;
     this.characterModel = new TrigramModel(
@@ -49,10 +50,5 @@ export class Dictionary {
 
   isOffensive(word: number): boolean {
     return findIndex(this.offensiveWords, word) !== NOT_FOUND;
-  }
-
-  /** True for a valid spelling that is too rare to suggest. */
-  isRareWord(key: string): boolean {
-    return isInBloomFilter(this.rareWordFilter, key);
   }
 }

@@ -56,6 +56,10 @@ export class TrigramModel {
     };
   }
 
+  hasNgrams(): boolean {
+    return this.successors.length > 0;
+  }
+
   /** False for a token that the model never saw after any context. */
   isSuccessor(token: number): boolean {
     return findIndex(this.successors, token) !== NOT_FOUND;

@@ -21,8 +21,8 @@ def build_bloom_filter(keys: Collection[str]) -> bytes:
 
 
 def _hash_key(key: str, seed: int) -> int:
-    """FNV-1a over UTF-16 code units."""
+    """FNV-1a over UTF-16 code units, with the high half mixed into its weak low bits."""
     value = seed
     for character in key:
         value = (value ^ ord(character)) * _FNV_PRIME & 0xFFFFFFFF
-    return value
+    return value ^ value >> 16
