@@ -154,6 +154,16 @@ test.describe('in a chat', () => {
     await expect(clipboard.tiles).toHaveText(['hello']);
   });
 
+  test('the lock screen shows no entry', async ({ clipboard }) => {
+    await clipboard.copyTexts(['hello']);
+    await clipboard.lockScreen();
+
+    await clipboard.openPanel();
+
+    await expect(clipboard.panel.getByText('Unlock your phone')).toBeVisible();
+    await expect(clipboard.tiles).toHaveCount(0);
+  });
+
   test('the panel mounts only the pins near the viewport', async ({
     clipboard,
   }) => {

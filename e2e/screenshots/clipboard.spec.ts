@@ -101,6 +101,12 @@ test('locked history', async ({ phone, clipboard }) => {
   await phone.saveScreenshot('clipboard-locked');
 });
 
+test('lock screen', async ({ phone, clipboard }) => {
+  await clipboard.lockScreen();
+  await clipboard.openPanel();
+  await phone.saveScreenshot('clipboard-lock-screen');
+});
+
 test('lost key', async ({ phone, clipboard }) => {
   await clipboard.addPins(['On my way']);
   await clipboard.removeKey();

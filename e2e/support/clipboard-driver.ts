@@ -82,6 +82,12 @@ export class ClipboardDriver {
     );
   }
 
+  async lockScreen(): Promise<void> {
+    await this.page.evaluate(() =>
+      window.preview.phone.keyboardWindow.setState({ isScreenLocked: true }),
+    );
+  }
+
   async setFault(
     part: 'keystore' | 'database',
     isFailing: boolean,

@@ -101,6 +101,33 @@ describe('a private clip', () => {
   });
 });
 
+describe('the system clip', () => {
+  async function startAppOnLockScreen() {
+    const app = await startClipboardApp();
+    await app.copyText('hello');
+    app.phone.keyboardWindow.setState({ isScreenLocked: true });
+    app.phone.focusField();
+    await setImmediate();
+    return app;
+  }
+
+  test('is withheld on the lock screen', async () => {
+    const { clipboard } = await startAppOnLockScreen();
+
+    expect(clipboard.copiedText.getState()).toBeNull();
+    expect(clipboard.pasteOffer.getState()).toBeNull();
+  });
+
+  test('returns when the phone is unlocked', async () => {
+    const { phone, clipboard } = await startAppOnLockScreen();
+
+    phone.keyboardWindow.setState({ isScreenLocked: false });
+    await setImmediate();
+
+    expect(clipboard.copiedText.getState().text).toBe('hello');
+  });
+});
+
 describe.each([
   [
     'deleteEntry',

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { isProtectedField } from '../editor/protected-field';
 import type { SystemClip } from '../services/clipboard';
 import type { EditorAttributes } from '../services/editor';
+import type { KeyboardWindowState } from '../services/keyboard-window';
 import type { Services } from '../services/services';
 import type { ReadonlyStore } from '../services/store';
 import { trimSplitSurrogate } from './clip-text';
@@ -12,13 +13,18 @@ import type { ObservedClip } from './types';
 /** Holds the copy time, and nothing else, of the last clip copied in a protected field. */
 const PROTECTED_CLIP_KEY = 'protectedClipCopiedAt.v1';
 
+/** `isScreenLocked` is not kept up to date while the keyboard is hidden. */
+function isOnLockScreen(state: KeyboardWindowState): boolean {
+  return state.isVisible && state.isScreenLocked;
+}
+
 function trimContent({ content }: SystemClip): ObservedClip['content'] {
   return content.kind === 'text' && content.isCut
     ? { ...content, text: trimSplitSurrogate(content.text) }
     : content;
 }
 
-/** Follows the system clipboard. The store changes once for each copy. */
+/** Follows the system clipboard. The store changes once for each copy, and is null on the lock screen. */
 export function watchSystemClip({
   clipboard,
   editor,
@@ -50,33 +56,45 @@ export function watchSystemClip({
     }
   }
 
-  async function publishClip(
-    clip: SystemClip | null,
+  async function observeClip(
+    clip: SystemClip,
     currentField: EditorAttributes | null,
-  ): Promise<void> {
-    if (clip === null) {
-      observedClip.setState(null, true);
-    } else if (clip.copiedAt !== observedClip.getState()?.copiedAt) {
-      const { copiedAt, isOwn } = clip;
-      const isPrivate = await isPrivateClip(clip, currentField);
-      const content = isPrivate
-        ? ({ kind: 'private' } as const)
-        : trimContent(clip);
-      observedClip.setState({ copiedAt, isOwn, content }, true);
+  ): Promise<ObservedClip> {
+    const { copiedAt, isOwn } = clip;
+    const previousClip = observedClip.getState();
+    if (previousClip?.copiedAt === copiedAt) {
+      return previousClip;
     }
+    const isPrivate = await isPrivateClip(clip, currentField);
+    return {
+      copiedAt,
+      isOwn,
+      content: isPrivate ? { kind: 'private' } : trimContent(clip),
+    };
   }
 
   /** Reads at once, before another copy replaces the clip, and publishes in read order. */
   function readClip(): void {
     const currentField = editor.info.getState();
     const read = clipboard.readClip(MAX_TEXT_LENGTH).catch(() => null);
-    enqueue(async () => publishClip(await read, currentField));
+    enqueue(async () => {
+      const clip = await read;
+      const nextClip = clip && (await observeClip(clip, currentField));
+      if (!isOnLockScreen(keyboardWindow.state.getState())) {
+        observedClip.setState(nextClip, true);
+      }
+    });
   }
 
   clipboard.onClipChange(readClip);
-  // No event arrives for a copy made while another keyboard was selected.
   keyboardWindow.state.subscribe((state, previousState) => {
-    if (state.isVisible && !previousState.isVisible) {
+    if (isOnLockScreen(state)) {
+      observedClip.setState(null, true);
+    } else if (
+      state.isVisible &&
+      (!previousState.isVisible || previousState.isScreenLocked)
+    ) {
+      // No event arrives for a copy made while another keyboard was selected.
       readClip();
     }
   });

@@ -28,6 +28,8 @@ export const clipboard = {
   'clipboard.locked.title': 'Clipboard history is locked',
   'clipboard.locked.body':
     'It can’t be opened right now.\nNothing has been deleted.',
+  'clipboard.screenLocked.title': 'Unlock your phone',
+  'clipboard.screenLocked.body': 'Your copies are hidden on the lock screen.',
   'clipboard.keyLost.title': 'Saved items can’t be read',
   'clipboard.keyLost.body':
     'This phone no longer has the key that protected them. Start over to keep new copies.',

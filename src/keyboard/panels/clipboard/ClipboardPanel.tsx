@@ -48,7 +48,13 @@ function HistoryFailure({ isKeyLost, onAction }: HistoryFailureProps) {
 export function ClipboardPanel() {
   const { core, showNotice } = useKeyboard();
   const { history } = core.clipboard;
-  const { status, pinned, recent } = useStore(history.state);
+  const { status: historyStatus, pinned, recent } = useStore(history.state);
+  // Anyone can open the keyboard there by replying to a notification.
+  const isScreenLocked = useStore(
+    core.services.keyboardWindow.state,
+    state => state.isScreenLocked,
+  );
+  const status = isScreenLocked ? 'screenLocked' : historyStatus;
   const [selectedItem, setSelectedItem] = useState<EntryItem | null>(null);
 
   useEffect(() => {
@@ -67,6 +73,13 @@ export function ClipboardPanel() {
     <View testID="clipboard-panel" className="flex-1">
       <View className="flex-1 justify-center">
         {status === 'loading' && <Spinner />}
+        {status === 'screenLocked' && (
+          <PanelMessage
+            glyph={Lock}
+            title={t('clipboard.screenLocked.title')}
+            body={t('clipboard.screenLocked.body')}
+          />
+        )}
         {status === 'ready' && (
           <ClipList
             pinned={pinned}
@@ -95,7 +108,7 @@ export function ClipboardPanel() {
           {t('clipboard.encrypted')}
         </AppText>
       </BottomRow>
-      {selectedItem && (
+      {status === 'ready' && selectedItem && (
         <EntryActions
           item={selectedItem}
           onClose={() => setSelectedItem(null)}
