@@ -97,9 +97,26 @@ test('keys typing into a buffer', async ({ phone, keyboard }) => {
   await phone.signIn();
   await phone.openChat();
   await keyboard.getButton('Ask').tap();
+  await keyboard.getButton('I').waitFor();
   await phone.saveScreenshot('keys-buffer-empty');
   await keyboard.type('Do people tip in Lisbon, and how much should we leave');
   await phone.saveScreenshot('keys-buffer');
+});
+
+test('keys editing a long buffer with large text', async ({
+  phone,
+  keyboard,
+}) => {
+  await phone.signIn();
+  await phone.setPreview({ screenSize: 'small', fontScale: 2 });
+  await phone.openChat();
+  await keyboard.getButton('Ask').tap();
+  await phone.copyText(
+    `${'Is the museum open on Sunday? '.repeat(12)}Last line`,
+  );
+  await keyboard.getButton('Paste').tap();
+  await keyboard.type(' her');
+  await phone.saveScreenshot('keys-buffer-long');
 });
 
 test('keys typing right to left into a buffer', async ({ phone, keyboard }) => {

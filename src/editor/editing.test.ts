@@ -213,6 +213,16 @@ describe('a panel buffer', () => {
     expect(buffer.state.getState()).toEqual({ text: 'window', cursor: 2 });
   });
 
+  test('offers first words while it is empty', async () => {
+    const { settle, listSuggestions } = await startWithBuffer({
+      kind: 'prose',
+    });
+
+    await settle();
+
+    expect(listSuggestions()).toContain('I');
+  });
+
   test('is submitted by the enter key', async () => {
     const onSubmit = jest.fn();
     const { type } = await startWithBuffer({ kind: 'prose', onSubmit });

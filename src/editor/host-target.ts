@@ -74,8 +74,8 @@ export function createHostTarget(
   onRead: (wasPredicted: boolean) => void,
 ): HostTarget {
   const editorId = info?.editorId ?? -1;
-  const isReadable =
-    info !== null && !isPasswordField(info) && !isRawField(info);
+  const isPassword = info !== null && isPasswordField(info);
+  const isReadable = info !== null && !isPassword && !isRawField(info);
   /** The start of the selection; null while it is unknown. */
   let cursor =
     info !== null && info.initialSelectionStart >= 0
@@ -169,23 +169,31 @@ export function createHostTarget(
     discardPrediction();
   }
 
+  function setCursor(offset: number, start: number): void {
+    editor.setSelection(editorId, start + offset, start + offset);
+    const text = context.before + context.after;
+    const index = context.before.length + offset;
+    predictContext(text.slice(0, index), text.slice(index), offset);
+  }
+
+  /** Prefers `setSelection`: an arrow key at the edge of the text moves the focus out of the field. */
   function moveCursor(direction: -1 | 1): void {
     const { before, after, hasSelection, isReliable } = context;
-    const grapheme =
-      direction < 0 ? getLastGrapheme(before) : getFirstGrapheme(after);
-    if (grapheme === '' && isReliable && !hasSelection) {
-      // An arrow key at the edge of the text would move the focus out of the field.
+    if (isPassword && cursor !== null) {
+      setCursor(Math.max(direction, -cursor), cursor);
       return;
     }
-    if (cursor === null || !isReliable || hasSelection) {
+    const { length } =
+      direction < 0 ? getLastGrapheme(before) : getFirstGrapheme(after);
+    const isTextKnown = isReliable && !hasSelection;
+    if (isTextKnown && length === 0) {
+      return;
+    }
+    if (!isTextKnown || cursor === null || cursor < before.length) {
       sendKey(direction < 0 ? 'left' : 'right');
       return;
     }
-    const offset = direction * grapheme.length;
-    editor.setSelection(editorId, cursor + offset, cursor + offset);
-    const text = before + after;
-    const index = before.length + offset;
-    predictContext(text.slice(0, index), text.slice(index), offset);
+    setCursor(direction * length, cursor);
     if (direction > 0 && context.after.length < MIN_CONTEXT_LENGTH) {
       readContext();
     }

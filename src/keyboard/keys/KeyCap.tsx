@@ -44,11 +44,12 @@ function CharacterFace({
   appearance: { shift, fontSize, isNumberPad },
 }: FaceProps<CharacterKey>) {
   const displayText = label ?? (shift === 'off' ? text : shiftedText);
+  const hasRoomForHint = !useTheme().hasOutlines || isNumberPad;
   const hintClass = isNumberPad ? 'right-2 top-1' : 'right-[3px] top-0';
   return (
     <>
       <KeyLabel text={toDisplayText(displayText)} fontSize={fontSize} />
-      {hint ? (
+      {hint && hasRoomForHint ? (
         <KeyLabel
           text={hint}
           fontSize={9}

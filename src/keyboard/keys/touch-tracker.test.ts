@@ -325,6 +325,15 @@ describe('a drag on the space bar', () => {
   });
 });
 
+test('a drag past the start of a password sends no arrow key, which would leave the field', async () => {
+  const { field, keys } = await startKeys({ type: 'password', text: 'ab' });
+
+  keys.press('space');
+  keys.slideBy(-120);
+
+  expect([field.getContent().start, field.keyEvents]).toEqual([0, []]);
+});
+
 describe('feedback', () => {
   test('uses a strength and a volume as soon as they are set', async () => {
     const { core, phone, keys } = await startKeys();

@@ -6,34 +6,24 @@ import { useKeyboard } from '../keyboard-context';
 import { playHaptic, playKeyFeedback } from '../keys/key-feedback';
 import { forgetSuggestion } from './forget-suggestion';
 
-/** Longer text gets a smaller size before it is shortened. */
-const MAX_BODY_LENGTH = 10;
-const MAX_LABEL_LENGTH = 12;
-
 function getSpokenLabel({ kind, text }: Suggestion): string {
   return kind === 'correction' || kind === 'typed'
     ? t(`suggestions.${kind}`, { word: text })
     : text;
 }
 
-function getTextSize({ kind, text }: Suggestion) {
-  if (kind === 'emoji') {
-    return 'title';
-  }
-  if (text.length > MAX_LABEL_LENGTH) {
-    return 'caption';
-  }
-  return text.length > MAX_BODY_LENGTH ? 'label' : 'body';
-}
+export type SuggestionSize = 'title' | 'body' | 'label' | 'caption';
 
 interface SuggestionButtonProps {
   suggestion: Suggestion;
   isBest: boolean;
+  size: SuggestionSize;
 }
 
 export function SuggestionButton({
   suggestion,
   isBest,
+  size,
 }: SuggestionButtonProps) {
   const keyboard = useKeyboard();
   const { core, editor, keypad } = keyboard;
@@ -67,7 +57,7 @@ export function SuggestionButton({
       className="m-0.5 flex-1 justify-center rounded-lg active:bg-control"
     >
       <AppText
-        size={getTextSize(suggestion)}
+        size={size}
         weight={isMarked ? 'semibold' : 'regular'}
         tone={isMarked ? 'accent' : 'text'}
         numberOfLines={1}

@@ -4,14 +4,32 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import type { Suggestion } from '../../editor/suggestions';
 import { t } from '../../i18n';
 import { isRightToLeft } from '../../languages/scripts';
 import { useKeyboard } from '../keyboard-context';
 import { useKeyboardMetrics } from '../metrics';
-import { SuggestionButton } from './SuggestionButton';
+import { SuggestionButton, type SuggestionSize } from './SuggestionButton';
 
 /** The rank shown in each slot, in reading order: the best is in the middle. */
 const SLOT_RANKS = [1, 0, 2];
+
+const EMOJI_SLOT_WIDTH = 48;
+/** The width in dp that an average character needs at each text size. */
+const CHARACTER_WIDTHS = { body: 9.5, label: 8.3 };
+
+/** One size for all words: the largest at which the longest is likely to fit its slot. */
+function chooseTextSize(
+  words: Suggestion[],
+  stripWidth: number,
+): SuggestionSize {
+  const maxLength = Math.max(1, ...words.map(({ text }) => text.length));
+  const characterWidth = stripWidth / SLOT_RANKS.length / maxLength;
+  if (characterWidth >= CHARACTER_WIDTHS.body) {
+    return 'body';
+  }
+  return characterWidth >= CHARACTER_WIDTHS.label ? 'label' : 'caption';
+}
 
 function PasswordNote() {
   return (
@@ -31,7 +49,7 @@ function PasswordNote() {
 
 export function SuggestionStrip() {
   const { editor } = useKeyboard();
-  const { stripHeight } = useKeyboardMetrics();
+  const { stripHeight, width } = useKeyboardMetrics();
   const suggestions = useStore(editor.suggestions);
   const { language, traits } = useStore(editor.input);
   if (traits.isPassword) {
@@ -40,6 +58,7 @@ export function SuggestionStrip() {
 
   const words = suggestions.filter(({ kind }) => kind !== 'emoji');
   const emoji = suggestions.find(({ kind }) => kind === 'emoji');
+  const size = chooseTextSize(words, width - (emoji ? EMOJI_SLOT_WIDTH : 0));
   const dividerClass = `h-5 w-px bg-border ${
     suggestions.length > 0 ? 'opacity-100' : 'opacity-0'
   }`;
@@ -56,7 +75,11 @@ export function SuggestionStrip() {
           {index > 0 && <View className={dividerClass} />}
           <View className="h-full flex-1">
             {words[rank] && (
-              <SuggestionButton suggestion={words[rank]} isBest={rank === 0} />
+              <SuggestionButton
+                suggestion={words[rank]}
+                isBest={rank === 0}
+                size={size}
+              />
             )}
           </View>
         </Fragment>
@@ -64,8 +87,8 @@ export function SuggestionStrip() {
       {emoji && (
         <>
           <View className={dividerClass} />
-          <View className="h-full w-12">
-            <SuggestionButton suggestion={emoji} isBest={false} />
+          <View className="h-full" style={{ width: EMOJI_SLOT_WIDTH }}>
+            <SuggestionButton suggestion={emoji} isBest={false} size="title" />
           </View>
         </>
       )}
