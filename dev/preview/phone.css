@@ -39,7 +39,9 @@ body {
 .companion [dir]:not([dir] *) {
   zoom: var(--font-scale);
 }
-.keyboard-window [dir]:not([dir] *, [data-testid='key-grid'] *) {
+/* Keys do not scale, and neither does a fitted row on a narrow phone. */
+.keyboard-window
+  [dir]:not([dir] *, [data-testid='key-grid'] *, [data-testid='fitted-row'] *) {
   zoom: min(var(--font-scale), 1.3);
 }
 .keyboard-window {
