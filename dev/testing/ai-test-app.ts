@@ -38,7 +38,7 @@ export async function startAiTestApp({
   }
   const field = phone.focusField({ text: draft });
   const editor = createEditorController(core);
-  const ai = createAiModel(core, editor);
+  const ai = createAiModel(core, editor, () => {});
   await flushPendingWork();
 
   return {

@@ -27,8 +27,15 @@ function isSameField(
   );
 }
 
-/** The state of the four AI features. It lives as long as the keyboard root. */
-export function createAiModel(core: Core, editor: PanelEditor) {
+/**
+ * The state of the four AI features. It lives as long as the keyboard root.
+ * `onFieldChange` is called after another field has taken focus and the panels are cleared.
+ */
+export function createAiModel(
+  core: Core,
+  editor: PanelEditor,
+  onFieldChange: () => void,
+) {
   const { languagePair, services } = core;
   const access = createAiAccess(core);
   const preferences = createAiPreferences(services);
@@ -58,6 +65,7 @@ export function createAiModel(core: Core, editor: PanelEditor) {
     if (!isSameField(info, previous)) {
       resetPanels();
       replacements.reset();
+      onFieldChange();
     }
   });
   services.keyboardWindow.state.subscribe(({ isVisible }) => {

@@ -164,9 +164,7 @@ describe('during the request', () => {
   it('a restart of the same field does not prevent the replacement', async () => {
     const { phone, field, deliverOutput } = await startWithPendingRequest();
 
-    phone.editor.bindField(
-      phone.editor.getField(phone.services.editor.info.getState().editorId),
-    );
+    phone.editor.bindField(field);
     await deliverOutput(OUTPUT);
 
     expect(field.getText()).toBe(OUTPUT);

@@ -4,7 +4,6 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import Smile from 'lucide-react-native/icons/smile';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Glyph } from '../../components/Icon';
 import { t } from '../../i18n';
@@ -12,7 +11,7 @@ import { useKeyboard } from '../keyboard-context';
 import { useKeyboardMetrics } from '../metrics';
 import { useAi } from '../panels/ai/ai-context';
 import { createFailureNotice } from '../panels/ai/failure-notice';
-import { FitLabels } from '../panels/ai/FitLabels';
+import { FittedRow } from '../panels/ai/FittedRow';
 import { useGate } from '../panels/ai/use-gate';
 import { ToolbarButton } from './ToolbarButton';
 
@@ -114,15 +113,16 @@ function PanelButton({ panelId, glyph }: PanelButtonProps) {
 export function Toolbar() {
   const { isCompact } = useKeyboardMetrics();
   return (
-    <FitLabels minWidth={MIN_ROW_WIDTH}>
-      <View className={`flex-row px-1 ${isCompact ? 'py-0.5' : 'py-1'}`}>
-        <TranslateButton />
-        <AiPanelButton feature="grammar" glyph={SpellCheck} />
-        <AiPanelButton feature="rewrite" glyph={WandSparkles} />
-        <AiPanelButton feature="ask" glyph={MessageCircleQuestionMark} />
-        <PanelButton panelId="emoji" glyph={Smile} />
-        <PanelButton panelId="clipboard" glyph={Clipboard} />
-      </View>
-    </FitLabels>
+    <FittedRow
+      minWidth={MIN_ROW_WIDTH}
+      className={`px-1 ${isCompact ? 'py-0.5' : 'py-1'}`}
+    >
+      <TranslateButton />
+      <AiPanelButton feature="grammar" glyph={SpellCheck} />
+      <AiPanelButton feature="rewrite" glyph={WandSparkles} />
+      <AiPanelButton feature="ask" glyph={MessageCircleQuestionMark} />
+      <PanelButton panelId="emoji" glyph={Smile} />
+      <PanelButton panelId="clipboard" glyph={Clipboard} />
+    </FittedRow>
   );
 }

@@ -8,7 +8,9 @@ interface AiProviderProps {
 }
 
 export function AiProvider({ children }: AiProviderProps) {
-  const { core, editor } = useKeyboard();
-  const [model] = useState(() => createAiModel(core, editor));
+  const { core, editor, activePanel } = useKeyboard();
+  const [model] = useState(() =>
+    createAiModel(core, editor, () => activePanel.setState(null)),
+  );
   return <AiContext value={model}>{children}</AiContext>;
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardMetrics } from '../../metrics';
-import { FitLabels } from './FitLabels';
+import { FittedRow } from './FittedRow';
 import { PanelNote } from './PanelNote';
 
 const MIN_ROW_WIDTH = 340;
@@ -16,12 +16,11 @@ export function PanelFooter({ children, ...note }: PanelFooterProps) {
   const { isCompact } = useKeyboardMetrics();
   const columnClass = isCompact ? 'flex-1' : '';
   return (
-    <FitLabels minWidth={MIN_ROW_WIDTH}>
-      {' '}
-      <View className={`gap-2 ${isCompact ? 'flex-row items-center' : ''}`}>
-        <PanelNote {...note} className={columnClass} />
-        <View className={`flex-row gap-2 ${columnClass}`}>{children}</View>
-      </View>
-    </FitLabels>
+    <View className={`gap-2 ${isCompact ? 'flex-row items-center' : ''}`}>
+      <PanelNote {...note} className={columnClass} />
+      <FittedRow minWidth={MIN_ROW_WIDTH} className={`gap-2 ${columnClass}`}>
+        {children}
+      </FittedRow>
+    </View>
   );
 }

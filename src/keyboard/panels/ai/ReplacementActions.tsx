@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { CheckMeaningButton } from '../translate/CheckMeaningButton';
 import { useAi } from './ai-context';
-import { FitLabels } from './FitLabels';
+import { FittedRow } from './FittedRow';
 import { UndoButton } from './UndoButton';
 import { useAnnouncement } from './use-announcement';
 
@@ -26,27 +25,25 @@ export function ReplacementActions({
   const hasBothButtons = undoExpiresAt !== null && canCheckMeaning;
   useAnnouncement(t('ai.replaced'));
   return (
-    <FitLabels minWidth={FULL_ROW_WIDTH}>
-      <View className="flex-row items-center gap-2 px-2">
-        {undoExpiresAt !== null && (
-          <UndoButton
-            key={undoExpiresAt}
-            expiresAt={undoExpiresAt}
-            onPress={replacements.restore}
-          />
-        )}
-        {canCheckMeaning && <CheckMeaningButton />}
-        {(!hasBothButtons || width >= FULL_ROW_WIDTH) && (
-          <AppText
-            size="micro"
-            tone="mutedText"
-            numberOfLines={2}
-            className="flex-1 pr-1 text-right"
-          >
-            {t(hasBothButtons ? 'ai.review' : 'ai.mistakes')}
-          </AppText>
-        )}
-      </View>
-    </FitLabels>
+    <FittedRow minWidth={FULL_ROW_WIDTH} className="gap-2 px-2">
+      {undoExpiresAt !== null && (
+        <UndoButton
+          key={undoExpiresAt}
+          expiresAt={undoExpiresAt}
+          onPress={replacements.restore}
+        />
+      )}
+      {canCheckMeaning && <CheckMeaningButton />}
+      {(!hasBothButtons || width >= FULL_ROW_WIDTH) && (
+        <AppText
+          size="micro"
+          tone="mutedText"
+          numberOfLines={2}
+          className="flex-1 pr-1 text-right"
+        >
+          {t(hasBothButtons ? 'ai.review' : 'ai.mistakes')}
+        </AppText>
+      )}
+    </FittedRow>
   );
 }

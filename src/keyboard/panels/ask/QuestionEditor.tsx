@@ -9,7 +9,7 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FitLabels } from '../ai/FitLabels';
+import { FittedRow } from '../ai/FittedRow';
 import { PanelNote } from '../ai/PanelNote';
 
 const BUTTON_ROW_WIDTH = 360;
@@ -37,45 +37,43 @@ export function QuestionEditor() {
           placeholder={t('ask.placeholder')}
           className={isCompact ? 'h-10 flex-1' : 'h-[72px] shrink'}
         />
-        <FitLabels minWidth={BUTTON_ROW_WIDTH}>
-          <View className="flex-row items-center gap-2">
+        <FittedRow minWidth={BUTTON_ROW_WIDTH} className="gap-2">
+          <Button
+            variant="secondary"
+            size="chip"
+            glyph={hasAnswer ? undefined : ClipboardPaste}
+            label={t('ask.paste')}
+            isDisabled={!canPaste}
+            onPress={ask.paste}
+          />
+          {!isEmpty && (
             <Button
               variant="secondary"
               size="chip"
-              glyph={hasAnswer ? undefined : ClipboardPaste}
-              label={t('ask.paste')}
-              isDisabled={!canPaste}
-              onPress={ask.paste}
+              label={t('ask.clear')}
+              onPress={() => ask.question.setText('')}
             />
-            {!isEmpty && (
-              <Button
-                variant="secondary"
-                size="chip"
-                label={t('ask.clear')}
-                onPress={() => ask.question.setText('')}
-              />
-            )}
-            {hasAnswer && (
-              <Button
-                variant="secondary"
-                size="chip"
-                className="shrink"
-                label={t('common.cancel')}
-                onPress={ask.cancelEditing}
-              />
-            )}
+          )}
+          {hasAnswer && (
             <Button
+              variant="secondary"
               size="chip"
-              className="ml-auto"
-              label={t('feature.ask')}
-              accessibilityLabel={t('ask.submit')}
-              isDisabled={isEmpty}
-              onPress={ask.submit}
-            >
-              <Icon glyph={ArrowRight} size={16} tone="onAccent" />
-            </Button>
-          </View>
-        </FitLabels>
+              className="shrink"
+              label={t('common.cancel')}
+              onPress={ask.cancelEditing}
+            />
+          )}
+          <Button
+            size="chip"
+            className="ml-auto"
+            label={t('feature.ask')}
+            accessibilityLabel={t('ask.submit')}
+            isDisabled={isEmpty}
+            onPress={ask.submit}
+          >
+            <Icon glyph={ArrowRight} size={16} tone="onAccent" />
+          </Button>
+        </FittedRow>
       </View>
       {(isTruncated || !isCompact) && (
         <PanelNote

@@ -14,7 +14,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FitLabels } from '../ai/FitLabels';
+import { FittedRow } from '../ai/FittedRow';
 
 /** In dp: how much of the previous chip stays in view beside the selected one. */
 const SCROLL_MARGIN = 48;
@@ -82,22 +82,23 @@ export function RewriteOptions({ children }: RewriteOptionsProps) {
           ))}
         </ScrollView>
       </View>
-      <FitLabels minWidth={STRENGTH_ROW_WIDTH}>
-        <View className={`flex-row items-center gap-2 ${columnClass}`}>
-          <SegmentedControl
-            surface="keyboard"
-            className="flex-1"
-            label={t('rewrite.strength')}
-            options={STRENGTHS.map(value => ({
-              value,
-              label: t(`strength.${value}`),
-            }))}
-            value={strength}
-            onChange={value => selectOption({ strength: value })}
-          />
-          {children}
-        </View>
-      </FitLabels>
+      <FittedRow
+        minWidth={STRENGTH_ROW_WIDTH}
+        className={`gap-2 ${columnClass}`}
+      >
+        <SegmentedControl
+          surface="keyboard"
+          className="flex-1"
+          label={t('rewrite.strength')}
+          options={STRENGTHS.map(value => ({
+            value,
+            label: t(`strength.${value}`),
+          }))}
+          value={strength}
+          onChange={value => selectOption({ strength: value })}
+        />
+        {children}
+      </FittedRow>
     </View>
   );
 }

@@ -22,7 +22,7 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FitLabels } from '../ai/FitLabels';
+import { FittedRow } from '../ai/FittedRow';
 import { PanelCard } from '../ai/PanelCard';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { LanguageOption } from './LanguageOption';
@@ -34,24 +34,22 @@ function FormalityControl() {
   const { preferences } = useAi();
   const formality = useStore(preferences, state => state.formality);
   return (
-    <FitLabels minWidth={FORMALITY_ROW_WIDTH}>
-      <View className="flex-row items-center gap-2 pl-1">
-        <AppText size="caption" tone="mutedText" aria-hidden>
-          {t('translate.formality')}
-        </AppText>
-        <SegmentedControl
-          className="flex-1"
-          surface="keyboard"
-          label={t('translate.formality')}
-          options={FORMALITIES.map(value => ({
-            value,
-            label: t(`formality.${value}`),
-          }))}
-          value={formality}
-          onChange={value => preferences.update({ formality: value })}
-        />
-      </View>
-    </FitLabels>
+    <FittedRow minWidth={FORMALITY_ROW_WIDTH} className="gap-2 pl-1">
+      <AppText size="caption" tone="mutedText" aria-hidden>
+        {t('translate.formality')}
+      </AppText>
+      <SegmentedControl
+        className="flex-1"
+        surface="keyboard"
+        label={t('translate.formality')}
+        options={FORMALITIES.map(value => ({
+          value,
+          label: t(`formality.${value}`),
+        }))}
+        value={formality}
+        onChange={value => preferences.update({ formality: value })}
+      />
+    </FittedRow>
   );
 }
 

@@ -8,7 +8,7 @@ import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FitLabels } from '../ai/FitLabels';
+import { FittedRow } from '../ai/FittedRow';
 import { useGate } from '../ai/use-gate';
 import { LanguageChips } from './LanguageChips';
 import { TranslationCards } from './TranslationCards';
@@ -70,12 +70,10 @@ export function TranslationBar() {
   }
   return (
     <View className="shrink gap-2 px-2 pt-1">
-      <FitLabels minWidth={FULL_ROW_WIDTH}>
-        <View className="flex-row items-center justify-between gap-2">
-          <LanguageChips />
-          <TranslateReplyButton />
-        </View>
-      </FitLabels>
+      <FittedRow minWidth={FULL_ROW_WIDTH} className="justify-between gap-2">
+        <LanguageChips />
+        <TranslateReplyButton />
+      </FittedRow>
       <TranslationCards />
     </View>
   );

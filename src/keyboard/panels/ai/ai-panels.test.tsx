@@ -1,0 +1,75 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { FIELD_TYPES } from '../../../../dev/stand-ins/field-types';
+import { buildAiResult } from '../../../../dev/testing/api-fixtures';
+import { startTestApp } from '../../../../dev/testing/test-phone';
+import { KeyboardRoot } from '../../KeyboardRoot';
+
+async function renderKeyboard(draft: string, output: string) {
+  const { phone, core, signIn } = await startTestApp();
+  await signIn();
+  core.languagePair.update({ theirLang: 'es', translationModeOn: true });
+  phone.api.respond('POST /ai', { body: buildAiResult({ output }) });
+  const field = phone.focusField({ text: draft });
+  await render(<KeyboardRoot core={core} />);
+  return { phone, field };
+}
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('the screen reader hears', () => {
+  it('an incoming translation', async () => {
+    const { phone } = await renderKeyboard('', 'See you tomorrow');
+
+    await act(() => phone.clipboard.copyText('Hasta mañana'));
+    await screen.findByText('See you tomorrow');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Copied message. See you tomorrow',
+    );
+  });
+
+  it('the corrected text', async () => {
+    await renderKeyboard('i has went home', 'I went home');
+
+    await pressButton('Grammar');
+    await screen.findByText('2 corrections');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '2 corrections. I went home',
+    );
+  });
+
+  it('an answer without its Markdown', async () => {
+    const { phone } = await renderKeyboard('', '- **Yes**, a little');
+    await pressButton('Ask');
+    await act(() => phone.clipboard.copyText('Why?'));
+    await screen.findByRole('button', { name: 'Paste', disabled: false });
+    await pressButton('Paste');
+
+    await pressButton('Ask question');
+    await screen.findByTestId('ask-answer');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '• Yes, a little',
+    );
+  });
+});
+
+describe('a web view that restarts input on its password field', () => {
+  it('closes Ask, so that the password is not typed into the question', async () => {
+    const { phone, field } = await renderKeyboard('', '');
+    await pressButton('Ask');
+
+    await act(() => {
+      field.attributes = FIELD_TYPES.webPassword;
+      phone.editor.bindField(field);
+    });
+
+    expect(screen.queryByRole('button', { name: 'Ask question' })).toBeNull();
+  });
+});
