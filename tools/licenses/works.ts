@@ -24,6 +24,16 @@ const ASSETS = [
     noticePath: 'assets/dictionaries/NOTICE.md',
   },
   {
+    name: 'Spelling lists',
+    license: 'MPL, LGPL, BSD and others',
+    noticePath: 'assets/dictionaries/NOTICE-hunspell.txt',
+  },
+  {
+    name: 'Word forms',
+    license: 'ODbL, CC BY-SA, MIT and others',
+    noticePath: 'assets/dictionaries/NOTICE-word-forms.md',
+  },
+  {
     name: 'Emoji data',
     license: 'MIT and Unicode-3.0',
     noticePath: 'src/emoji/generated/NOTICE.md',
