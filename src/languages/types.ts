@@ -25,6 +25,8 @@ export interface LetterLayout {
   period: LayoutKey;
   /** Label of the key that returns from the symbol pages, such as `ABC`. */
   lettersLabel: string;
+  /** Below 1 for a script whose widest letters would overflow a key. */
+  labelScale: number;
   /** The script's own digits 0 to 9, offered by long press. */
   nativeDigits?: string;
   composer?: Composer;

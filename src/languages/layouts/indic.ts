@@ -56,6 +56,7 @@ export const INDIC_LAYOUTS = {
     },
     period: DANDA,
     lettersLabel: 'কখগ',
+    labelScale: 0.92,
     nativeDigits: '০১২৩৪৫৬৭৮৯',
   },
   gu: {
@@ -103,7 +104,7 @@ export const INDIC_LAYOUTS = {
       ಲ: 'ೞ ಌ ೡ',
     },
     lettersLabel: 'ಕಖಗ',
-    nativeDigits: '೦೧೨೩೪೫೬೭೮೯',
+    labelScale: 0.85,
   },
   ml: {
     rows: [
@@ -127,7 +128,7 @@ export const INDIC_LAYOUTS = {
       ല: 'ൽ ൾ ഌ ൡ',
     },
     lettersLabel: 'കഖഗ',
-    nativeDigits: '൦൧൨൩൪൫൬൭൮൯',
+    labelScale: 0.68,
   },
   mr: {
     ...DEVANAGARI,
@@ -162,7 +163,7 @@ export const INDIC_LAYOUTS = {
     hasCase: false,
     alternates: { '்': 'ஃ', க: 'ஹ க்ஷ', ச: 'ஜ ஷ ஸ', ஸ: 'ஷ ஜ ஹ ஸ்ரீ ஶ' },
     lettersLabel: 'அஆஇ',
-    nativeDigits: '௦௧௨௩௪௫௬௭௮௯',
+    labelScale: 0.76,
     composer: tamilComposer,
   },
   te: {
@@ -186,6 +187,6 @@ export const INDIC_LAYOUTS = {
       ల: 'ఌ ౡ',
     },
     lettersLabel: 'కఖగ',
-    nativeDigits: '౦౧౨౩౪౫౬౭౮౯',
+    labelScale: 0.9,
   },
 } satisfies Record<string, LayoutDefinition>;

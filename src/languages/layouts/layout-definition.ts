@@ -13,6 +13,7 @@ export interface LayoutDefinition {
   comma?: string;
   period?: string;
   lettersLabel?: string;
+  labelScale?: number;
   nativeDigits?: string;
   composer?: Composer;
 }
@@ -60,6 +61,7 @@ export function buildLayout(definition: LayoutDefinition): LetterLayout {
     comma: buildPunctuationKey(definition.comma ?? DEFAULT_COMMA),
     period: buildPunctuationKey(definition.period ?? DEFAULT_PERIOD),
     lettersLabel: definition.lettersLabel ?? 'ABC',
+    labelScale: definition.labelScale ?? 1,
     nativeDigits: definition.nativeDigits,
     composer: definition.composer,
   };
