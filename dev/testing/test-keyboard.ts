@@ -4,11 +4,24 @@ import { createKeyboardModel } from '../../src/keyboard/keyboard-model';
 import type { Settings } from '../../src/settings/settings';
 import { createKeyPresser } from './key-presser';
 import type { TestFieldOptions } from './test-field';
-import { startTestApp, type TestPhoneOptions } from './test-phone';
+import {
+  startTestApp,
+  type TestPhone,
+  type TestPhoneOptions,
+} from './test-phone';
 
 interface TestKeyboardOptions extends TestFieldOptions {
   settings?: Partial<Settings>;
   phoneOptions?: TestPhoneOptions;
+}
+
+const openPhones: TestPhone[] = [];
+
+/** For `afterEach`: hiding writes the vocabulary, which stops its timer. */
+export function hideTestKeyboards(): void {
+  openPhones
+    .splice(0)
+    .forEach(phone => phone.keyboardWindow.setState({ isVisible: false }));
 }
 
 /** Runs the pending promise callbacks, with real or fake timers. */
@@ -25,6 +38,7 @@ export async function startTestKeyboard({
   ...fieldOptions
 }: TestKeyboardOptions = {}) {
   const { phone, core } = await startTestApp(phoneOptions);
+  openPhones.push(phone);
   core.settings.update(settings);
   phone.editor.holdSelectionUpdates();
   const model = createKeyboardModel(core);

@@ -1,6 +1,11 @@
-import { startTestKeyboard } from '../../dev/testing/test-keyboard';
+import {
+  hideTestKeyboards,
+  startTestKeyboard,
+} from '../../dev/testing/test-keyboard';
 import { type CapitalizationMode } from './field-traits';
 import { isCapitalDue } from './capitalization';
+
+afterEach(hideTestKeyboards);
 
 test.each<[CapitalizationMode, string, boolean]>([
   ['sentences', '', true],

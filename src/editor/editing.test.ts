@@ -1,8 +1,11 @@
 import {
   flushPromises,
+  hideTestKeyboards,
   startTestKeyboard,
 } from '../../dev/testing/test-keyboard';
 import { createTextBuffer } from './text-buffer';
+
+afterEach(hideTestKeyboards);
 
 describe('backspace', () => {
   test.each([

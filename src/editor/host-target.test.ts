@@ -2,9 +2,12 @@ import fc from 'fast-check';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import {
   flushPromises,
+  hideTestKeyboards,
   startTestKeyboard,
 } from '../../dev/testing/test-keyboard';
 import type { FieldContent } from '../../dev/stand-ins/host-editor';
+
+afterEach(hideTestKeyboards);
 
 type TestKeyboard = Awaited<ReturnType<typeof startTestKeyboard>>;
 type Field = TestKeyboard['field'];

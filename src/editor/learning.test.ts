@@ -1,4 +1,9 @@
-import { startTestKeyboard } from '../../dev/testing/test-keyboard';
+import {
+  hideTestKeyboards,
+  startTestKeyboard,
+} from '../../dev/testing/test-keyboard';
+
+afterEach(hideTestKeyboards);
 
 type Options = Parameters<typeof startTestKeyboard>[0];
 

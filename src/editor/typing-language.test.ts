@@ -1,5 +1,10 @@
-import { startTestKeyboard } from '../../dev/testing/test-keyboard';
+import {
+  hideTestKeyboards,
+  startTestKeyboard,
+} from '../../dev/testing/test-keyboard';
 import type { Settings } from '../settings/settings';
+
+afterEach(hideTestKeyboards);
 
 function startIn(...typingLanguages: Settings['typingLanguages']) {
   return startTestKeyboard({ settings: { typingLanguages } });

@@ -1,6 +1,8 @@
 import type { KeyPoint } from '../../prediction/types';
 import type { Key, KeyLayout, Point, Size } from './key-types';
 
+const LOWER_CASE_OR_CASELESS = /^[\p{Ll}\p{Lo}\p{M}]$/u;
+
 export type Frame = Point & Size;
 
 export function clamp(value: number, minimum: number, maximum: number): number {
@@ -51,7 +53,7 @@ export function toKeyPoint(
   };
 }
 
-/** The centre of each character's key in the predictor's units, without the bottom row. */
+/** The centre of the key that types each lower-case character, in the predictor's units. */
 export function getKeyCenters(layout: KeyLayout): Map<string, KeyPoint> {
   const centers = new Map<string, KeyPoint>();
   for (const key of layout.rows.slice(0, -1).flat()) {
@@ -61,10 +63,9 @@ export function getKeyCenters(layout: KeyLayout): Map<string, KeyPoint> {
         y: key.rowIndex + 0.5,
       };
       centers.set(key.text, center);
-      const isCaseless = key.shiftedText === key.shiftedText.toLowerCase();
-      if (isCaseless && !centers.has(key.shiftedText)) {
-        centers.set(key.shiftedText, center);
-      }
+      [key.shiftedText, ...key.alternates]
+        .filter(text => LOWER_CASE_OR_CASELESS.test(text) && !centers.has(text))
+        .forEach(text => centers.set(text, center));
     }
   }
   return centers;

@@ -86,6 +86,12 @@ test('draws the opening bracket of a right-to-left layout as it will appear', ()
   );
 });
 
+test('gives a long-press letter the centre of its key', () => {
+  const centers = getKeyCenters(getTextLayout('ru'));
+
+  expect(centers.get('ъ')).toEqual(centers.get('ь'));
+});
+
 test("gives key centres in the predictor's units", () => {
   const center = getKeyCenters(getTextLayout('en')).get('z');
 

@@ -1,6 +1,11 @@
 import { GRID_SIZE } from '../../../dev/testing/key-presser';
-import { startTestKeyboard } from '../../../dev/testing/test-keyboard';
+import {
+  hideTestKeyboards,
+  startTestKeyboard,
+} from '../../../dev/testing/test-keyboard';
 import { LONG_PRESS_MS } from './gesture';
+
+afterEach(hideTestKeyboards);
 
 async function startKeys(options?: Parameters<typeof startTestKeyboard>[0]) {
   const keyboard = await startTestKeyboard({ type: 'search', ...options });
