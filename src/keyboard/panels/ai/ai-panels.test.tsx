@@ -60,6 +60,18 @@ describe('the screen reader hears', () => {
   });
 });
 
+describe('the lock screen', () => {
+  it('hides the incoming card', async () => {
+    const { phone } = await renderKeyboard('', 'See you tomorrow');
+    await act(() => phone.clipboard.copyText('Hasta mañana'));
+    await screen.findByText('See you tomorrow');
+
+    await act(() => phone.keyboardWindow.setState({ isScreenLocked: true }));
+
+    expect(screen.queryByText('See you tomorrow')).toBeNull();
+  });
+});
+
 describe('a web view that restarts input on its password field', () => {
   it('closes Ask, so that the password is not typed into the question', async () => {
     const { phone, field } = await renderKeyboard('', '');

@@ -96,8 +96,13 @@ export function TranslationCards() {
   const { incoming, reply, meaningCheck } = useAi();
   const { isCompact } = useKeyboardMetrics();
   const { reason } = useGate('translate');
-  const myLang = useStore(useCore().languagePair, pair => pair.myLang);
-  const hasIncoming = !useStore(incoming.state, isIdle);
+  const { languagePair, services } = useCore();
+  const myLang = useStore(languagePair, pair => pair.myLang);
+  const isScreenLocked = useStore(
+    services.keyboardWindow.state,
+    state => state.isScreenLocked,
+  );
+  const hasIncoming = !useStore(incoming.state, isIdle) && !isScreenLocked;
   const hasMeaningCheck = !useStore(meaningCheck.state, isIdle);
   const hasReplyResult = useStore(reply.state, ({ result }) => result !== null);
   const isReplyLate = useStore(reply.isStale) && hasReplyResult;
