@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { type Core, createCore } from '../core/core';
 import { KeyboardRoot } from '../keyboard/KeyboardRoot';
 import type { Services } from '../services/services';
+import { PALETTES } from '../theme/palettes';
 
 interface SettingsGateProps {
   core: Core;
@@ -25,6 +26,11 @@ function SettingsGate({ core, children }: SettingsGateProps) {
  */
 export function registerRoots(services: Services): void {
   const core = createCore(services);
+
+  // The companion's window and navigation bar follow the theme, also while no keyboard is mounted.
+  core.settings.subscribe(({ theme }) =>
+    services.keyboardWindow.setBackgroundColor(PALETTES[theme].background),
+  );
 
   function Companion() {
     return (

@@ -40,29 +40,47 @@ function buildBundle(): void {
 function compileBytecode(): void {
   execFileSync(
     `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
-    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', BYTECODE_PATH, BUNDLE_PATH],
+    [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-output-source-map',
+      '-out',
+      BYTECODE_PATH,
+      BUNDLE_PATH,
+    ],
     { stdio: 'inherit' },
   );
 }
 
 /** Paths relative to the repository root. */
 function listBundledSources(): string[] {
-  const { sections }: IndexSourceMap = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8'));
-  return sections.flatMap(section => section.map.sources).map(source => path.relative('.', source));
+  const { sections }: IndexSourceMap = JSON.parse(
+    readFileSync(SOURCE_MAP_PATH, 'utf8'),
+  );
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative('.', source));
 }
 
 buildBundle();
 compileBytecode();
 const sources = listBundledSources();
 if (!sources.includes('index.js')) {
-  console.error(`${SOURCE_MAP_PATH} does not list index.js relative to the repository root.`);
+  console.error(
+    `${SOURCE_MAP_PATH} does not list index.js relative to the repository root.`,
+  );
   process.exit(1);
 }
-const devSources = sources.filter(source => source.startsWith(`dev${path.sep}`));
+const devSources = sources.filter(source =>
+  source.startsWith(`dev${path.sep}`),
+);
 if (devSources.length > 0) {
   console.error(`The release bundle contains ${devSources.join(', ')}.`);
   process.exit(1);
 }
 console.log(
-  `The release bundle has ${sources.length} modules, none from dev/, in ${statSync(BYTECODE_PATH).size} bytes of bytecode.`,
+  `The release bundle has ${sources.length} modules, none from dev/, in ${
+    statSync(BYTECODE_PATH).size
+  } bytes of bytecode.`,
 );

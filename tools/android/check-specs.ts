@@ -10,7 +10,9 @@ const readText = (path: string) => readFileSync(path, 'utf8');
 
 /** Returns the directory of the generated Java classes. */
 function generateSpecs(): string {
-  const { name, type, jsSrcsDir, android } = JSON.parse(readText('package.json')).codegenConfig;
+  const { name, type, jsSrcsDir, android } = JSON.parse(
+    readText('package.json'),
+  ).codegenConfig;
   const schemaPath = `${OUTPUT_DIRECTORY}/schema.json`;
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -29,7 +31,10 @@ function generateSpecs(): string {
     `--libraryType=${type}`,
     `--javaPackageName=${android.javaPackageName}`,
   ]);
-  return `${OUTPUT_DIRECTORY}/java/${android.javaPackageName.replaceAll('.', '/')}`;
+  return `${OUTPUT_DIRECTORY}/java/${android.javaPackageName.replaceAll(
+    '.',
+    '/',
+  )}`;
 }
 
 /** `NativeEditorSpec.java` is implemented by `EditorModule.kt`. */
@@ -40,7 +45,9 @@ function checkModule(specDirectory: string, specFileName: string): string[] {
     readText(`${specDirectory}/${specFileName}`),
     readText(`${MODULE_DIRECTORY}/${moduleName}.kt`),
   );
-  const registration = new RegExp(`${specName}\\.NAME to .*\\b${moduleName}\\(`);
+  const registration = new RegExp(
+    `${specName}\\.NAME to .*\\b${moduleName}\\(`,
+  );
   if (!registration.test(readText(`${MODULE_DIRECTORY}/KeyglotPackage.kt`))) {
     errors.push('not registered in KeyglotPackage.kt');
   }
@@ -49,7 +56,9 @@ function checkModule(specDirectory: string, specFileName: string): string[] {
 
 const specDirectory = generateSpecs();
 const specFileNames = readdirSync(specDirectory);
-const errors = specFileNames.flatMap(fileName => checkModule(specDirectory, fileName));
+const errors = specFileNames.flatMap(fileName =>
+  checkModule(specDirectory, fileName),
+);
 if (errors.length > 0) {
   console.error(errors.join('\n'));
   process.exit(1);

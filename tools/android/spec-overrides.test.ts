@@ -4,7 +4,8 @@ const SPEC = `
   public abstract void readText(double editorId, Promise promise);
   public abstract @Nullable WritableMap getInfo();
 `;
-const READ_TEXT = 'override fun readText(editorId: Double, promise: Promise) {}';
+const READ_TEXT =
+  'override fun readText(editorId: Double, promise: Promise) {}';
 const GET_INFO = 'override fun getInfo(): WritableMap? = null';
 
 test('accepts a module that overrides every method', () => {
@@ -23,13 +24,17 @@ test('accepts parameters on several lines and lifecycle overrides', () => {
 });
 
 test('reports a missing method', () => {
-  expect(findOverrideErrors(SPEC, READ_TEXT)).toEqual(['missing override getInfo(): WritableMap?']);
+  expect(findOverrideErrors(SPEC, READ_TEXT)).toEqual([
+    'missing override getInfo(): WritableMap?',
+  ]);
 });
 
 test('reports a method that the spec no longer has', () => {
   const module = `${READ_TEXT}\n${GET_INFO}\noverride fun reset() {}`;
 
-  expect(findOverrideErrors(SPEC, module)).toEqual(['reset(): Unit overrides nothing']);
+  expect(findOverrideErrors(SPEC, module)).toEqual([
+    'reset(): Unit overrides nothing',
+  ]);
 });
 
 test.each([
@@ -42,5 +47,7 @@ test.each([
 });
 
 test('reports a spec in which it finds no method', () => {
-  expect(findOverrideErrors('', '')).toEqual(['the spec has no abstract method']);
+  expect(findOverrideErrors('', '')).toEqual([
+    'the spec has no abstract method',
+  ]);
 });

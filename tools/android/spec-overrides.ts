@@ -19,11 +19,15 @@ function splitParameters(parameterList: string): string[] {
 
 /** The abstract methods of a generated Java spec, as Kotlin signatures. */
 function listSpecSignatures(javaSource: string): string[] {
-  const methods = javaSource.matchAll(/public abstract ([@\w ]+) (\w+)\(([^)]*)\);/g);
+  const methods = javaSource.matchAll(
+    /public abstract ([@\w ]+) (\w+)\(([^)]*)\);/g,
+  );
   return [...methods].map(([, returnType, name, parameterList]) => {
     const parameters = splitParameters(parameterList).map(parameter => {
       const nameIndex = parameter.lastIndexOf(' ') + 1;
-      return `${parameter.slice(nameIndex)}: ${toKotlinType(parameter.slice(0, nameIndex))}`;
+      return `${parameter.slice(nameIndex)}: ${toKotlinType(
+        parameter.slice(0, nameIndex),
+      )}`;
     });
     return `${name}(${parameters.join(', ')}): ${toKotlinType(returnType)}`;
   });
@@ -31,17 +35,24 @@ function listSpecSignatures(javaSource: string): string[] {
 
 /** An expression body with no declared type is listed as `inferred`, which matches no spec. */
 function listOverrideSignatures(kotlinSource: string): string[] {
-  const methods = kotlinSource.matchAll(/override fun (\w+)\(([^)]*)\)(?:: ([\w?]+))?\s*([={])/g);
+  const methods = kotlinSource.matchAll(
+    /override fun (\w+)\(([^)]*)\)(?:: ([\w?]+))?\s*([={])/g,
+  );
   return [...methods].map(([, name, parameterList, returnType, bodyStart]) => {
     const implicitType = bodyStart === '{' ? 'Unit' : 'inferred';
-    return `${name}(${splitParameters(parameterList).join(', ')}): ${returnType ?? implicitType}`;
+    return `${name}(${splitParameters(parameterList).join(', ')}): ${
+      returnType ?? implicitType
+    }`;
   });
 }
 
 const LIFECYCLE_SIGNATURES = ['initialize(): Unit', 'invalidate(): Unit'];
 
 /** Compares a module with its spec, as the Kotlin compiler would. Returns one line for each difference. */
-export function findOverrideErrors(javaSource: string, kotlinSource: string): string[] {
+export function findOverrideErrors(
+  javaSource: string,
+  kotlinSource: string,
+): string[] {
   const expected = listSpecSignatures(javaSource);
   if (expected.length === 0) {
     return ['the spec has no abstract method'];
@@ -50,7 +61,11 @@ export function findOverrideErrors(javaSource: string, kotlinSource: string): st
     signature => !LIFECYCLE_SIGNATURES.includes(signature),
   );
   return [
-    ...expected.filter(signature => !actual.includes(signature)).map(signature => `missing override ${signature}`),
-    ...actual.filter(signature => !expected.includes(signature)).map(signature => `${signature} overrides nothing`),
+    ...expected
+      .filter(signature => !actual.includes(signature))
+      .map(signature => `missing override ${signature}`),
+    ...actual
+      .filter(signature => !expected.includes(signature))
+      .map(signature => `${signature} overrides nothing`),
   ];
 }
