@@ -3,6 +3,7 @@ import { test } from '../support/fixtures';
 
 /** Long enough for the switches and sliding rows to settle. */
 const SETTLE_MS = 300;
+const SCROLL_DISTANCE = 520;
 
 const VARIANTS = {
   light: phone => phone.updateSettings({ theme: 'light' }),
@@ -34,5 +35,9 @@ for (const [name, openScreen] of Object.entries(SCREENS)) {
       await page.waitForTimeout(SETTLE_MS);
       await phone.saveScreenshot(`companion-${name}.${variantName}`);
     }
+    await phone.app.hover();
+    await page.mouse.wheel(0, SCROLL_DISTANCE);
+    await page.waitForTimeout(SETTLE_MS);
+    await phone.saveScreenshot(`companion-${name}.small-large-text-scrolled`);
   });
 }

@@ -19,7 +19,7 @@ import { WordsHeader } from './sections/WordsHeader';
 export function PrivacyScreen({ navigation }: RouteProps<'Privacy'>) {
   const { listRef, query, setQuery, isSearching, startSearch, endSearch } =
     useSearchMode();
-  const { wordCount, matches } = useLearnedWords(query);
+  const { status, wordCount, matches } = useLearnedWords(query);
   const { removeWord, snackbar, dismissSnackbar } = useWordRemoval();
   const [openTerm, setOpenTerm] = useState<string | null>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
@@ -70,7 +70,7 @@ export function PrivacyScreen({ navigation }: RouteProps<'Privacy'>) {
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Card>
-            <NoWordsState isFiltered={wordCount > 0} />
+            <NoWordsState status={status} isFiltered={wordCount > 0} />
           </Card>
         }
         renderItem={({ item, index }) => (

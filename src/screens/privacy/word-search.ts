@@ -1,18 +1,26 @@
 import { foldForSearch } from '../../languages/language-table';
 import type { LearnedWord } from '../../prediction/types';
 
-/** Returns a search that ignores case and accents. The terms are folded once, on first use. */
-export function createWordSearch(words: readonly LearnedWord[]) {
-  let foldedTerms: string[] | undefined;
+/** Returns a search that ignores case and accents. It folds each term once, on first use. */
+export function createWordSearch() {
+  const foldedTerms = new Map<string, string>();
 
-  return (query: string): readonly LearnedWord[] => {
-    const foldedQuery = foldForSearch(query);
-    if (foldedQuery === '') {
-      return words;
+  function getFoldedTerm(term: string): string {
+    let foldedTerm = foldedTerms.get(term);
+    if (foldedTerm === undefined) {
+      foldedTerm = foldForSearch(term);
+      foldedTerms.set(term, foldedTerm);
     }
-    const terms = (foldedTerms ??= words.map(({ term }) =>
-      foldForSearch(term),
-    ));
-    return words.filter((_word, index) => terms[index].includes(foldedQuery));
+    return foldedTerm;
+  }
+
+  return (
+    words: readonly LearnedWord[],
+    query: string,
+  ): readonly LearnedWord[] => {
+    const foldedQuery = foldForSearch(query);
+    return foldedQuery === ''
+      ? words
+      : words.filter(({ term }) => getFoldedTerm(term).includes(foldedQuery));
   };
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScreenScroll, StackScreen } from '../../components/Screen';
 import type { RouteProps } from '../navigation/routes';
@@ -8,9 +9,12 @@ export function LicenseTextScreen({ route }: RouteProps<'LicenseText'>) {
   return (
     <StackScreen title={name}>
       <ScreenScroll>
-        <AppText size="label" selectable>
-          {paragraphIndexes.map(index => paragraphs[index]).join('\n\n')}
-        </AppText>
+        {/* Focusable, so that a hardware keyboard can scroll the text. */}
+        <View tabIndex={0}>
+          <AppText size="label" selectable>
+            {paragraphIndexes.map(index => paragraphs[index]).join('\n\n')}
+          </AppText>
+        </View>
       </ScreenScroll>
     </StackScreen>
   );

@@ -1,21 +1,21 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useSetting } from '../../settings/hooks/useSetting';
+import type { WordsStatus } from '../hooks/useLearnedWords';
 
 interface NoWordsStateProps {
+  status: WordsStatus;
   /** Words exist, but the search matches none. */
   isFiltered: boolean;
 }
 
-export function NoWordsState({ isFiltered }: NoWordsStateProps) {
+export function NoWordsState({ status, isFiltered }: NoWordsStateProps) {
   const { vocabulary } = useCore();
-  const status = useStore(vocabulary.state, state => state.status);
   const [isLearningOn] = useSetting('learning');
 
   if (status === 'loading') {

@@ -1,24 +1,31 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { useCore } from '../../../core/CoreProvider';
+import type { LearnedWord } from '../../../prediction/types';
 import { createWordSearch } from '../word-search';
+
+export type WordsStatus = 'loading' | 'ready' | 'failed';
 
 /** The learned words that match `query`. Typing stays ahead of the filtering. */
 export function useLearnedWords(query: string) {
   const { vocabulary } = useCore();
-  const revision = useStore(vocabulary.state, state => state.revision);
-  const [words, setWords] = useState(() => vocabulary.listWords());
+  const [status, setStatus] = useState<WordsStatus>('loading');
+  const [words, setWords] = useState<readonly LearnedWord[]>([]);
+  const [searchWords] = useState(createWordSearch);
   const deferredQuery = useDeferredValue(query);
 
   useEffect(() => {
+    function readWords() {
+      setStatus(vocabulary.state.getState().status);
+      setWords(vocabulary.listWords());
+    }
     vocabulary.load();
+    readWords();
+    return vocabulary.state.subscribe(readWords);
   }, [vocabulary]);
-  useEffect(() => setWords(vocabulary.listWords()), [vocabulary, revision]);
 
-  const searchWords = useMemo(() => createWordSearch(words), [words]);
   const matches = useMemo(
-    () => searchWords(deferredQuery),
-    [searchWords, deferredQuery],
+    () => searchWords(words, deferredQuery),
+    [searchWords, words, deferredQuery],
   );
-  return { wordCount: words.length, matches };
+  return { status, wordCount: words.length, matches };
 }
