@@ -74,7 +74,7 @@ for (const screenSize of ['small', 'landscape', 'tablet'] as const) {
     await phone.openChat('Many congratulat');
     await keyboard.getButton('congratulations').waitFor();
     await phone.saveScreenshot(`keys-screen-${screenSize}`);
-    await phone.updateSettings({ typingLanguages: ['hi'], heightPct: 130 });
+    await phone.updateSettings({ typingLanguages: ['ml'], heightPct: 130 });
     await phone.saveScreenshot(`keys-screen-${screenSize}-tallest`);
   });
 }
@@ -91,6 +91,8 @@ test('keys at the height cap with a translation card', async ({
   await phone.copyText('¿A qué hora llegas?');
   await keyboard.root.getByText('What time are you arriving?').waitFor();
   await phone.saveScreenshot('keys-screen-landscape-card');
+  await keyboard.getButton('Ask').tap();
+  await phone.saveScreenshot('keys-screen-landscape-buffer');
 });
 
 test('keys typing into a buffer', async ({ phone, keyboard }) => {

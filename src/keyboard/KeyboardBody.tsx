@@ -44,7 +44,7 @@ function renderPanel(panelId: PanelId | null): ReactNode {
 
 export function KeyboardBody() {
   const { editor, activePanel, notice, showNotice } = useKeyboard();
-  const { panelHeight, stripHeight } = useKeyboardMetrics();
+  const { isCompact, panelHeight, stripHeight } = useKeyboardMetrics();
   const panelId = useStore(activePanel);
   const currentNotice = useStore(notice);
   const focusedBuffer = useStore(editor.focusedBuffer);
@@ -62,7 +62,7 @@ export function KeyboardBody() {
         <Toolbar />
       </ErrorBoundary>
       <View
-        className="shrink"
+        className={isCompact && areKeysVisible ? 'shrink-0' : 'shrink'}
         style={areKeysVisible ? undefined : { height: panelHeight }}
       >
         <ErrorBoundary key={panelId} fallback={null} onError={handlePanelError}>

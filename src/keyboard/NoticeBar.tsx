@@ -4,16 +4,17 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import type { Notice } from './keyboard-model';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeBarProps {
   notice: Notice;
 }
 
 export function NoticeBar({ notice: { message, action } }: NoticeBarProps) {
+  useAnnouncement(message);
   return (
     <View
       role="alert"
-      aria-live="polite"
       className="mx-2 min-h-9 flex-row items-center gap-2 rounded-xl bg-control pl-3"
     >
       <Icon glyph={CircleAlert} size={17} tone="warning" />

@@ -59,7 +59,12 @@ export function createKeyboardModel(core: Core): KeyboardModel {
     showNotice(null);
   }
 
-  activePanel.subscribe(() => editor.focusBuffer(null));
+  activePanel.subscribe(panelId => {
+    editor.focusBuffer(null);
+    if (panelId === null) {
+      keypad.pauseEnter();
+    }
+  });
   touches.pressedKeyIds.subscribe(keyIds => {
     // Typing needs the strip back.
     if (keyIds.length > 0) {

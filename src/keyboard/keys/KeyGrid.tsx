@@ -10,7 +10,7 @@ import { AccessibleKeyCell, KeyCell } from './KeyCell';
 import { KeyOverlay } from './KeyOverlay';
 import { useGridTouches } from './use-grid-touches';
 
-const MIN_ROW_HEIGHT = 28;
+const MIN_ROW_HEIGHT = 40;
 
 const styles = StyleSheet.create({
   // When the keyboard reaches its height cap, the keys give way before a panel does.
@@ -31,6 +31,8 @@ export const KeyGrid = memo(function KeyGridView() {
   // The letters set the height of every layer, so that a layer change moves nothing.
   const { rows } = layout.isNumberPad ? layout : getTextLayout(language);
   const height = getGridHeight(metrics, rows.length);
+  // A compact panel is one row that cannot shrink, and the bottom row must stay on screen.
+  const minHeight = metrics.isCompact ? 0 : rows.length * MIN_ROW_HEIGHT;
   const [size, setSize] = useState<Size>({ width: 360, height });
   const { ref, measureOrigin, handlers } = useGridTouches(size);
   const appearance = useMemo(
@@ -41,10 +43,7 @@ export const KeyGrid = memo(function KeyGridView() {
 
   return (
     <View
-      style={[
-        styles.frame,
-        { height, minHeight: rows.length * MIN_ROW_HEIGHT },
-      ]}
+      style={[styles.frame, { height, minHeight }]}
       onLayout={measureOrigin}
     >
       <View
@@ -74,7 +73,7 @@ export const KeyGrid = memo(function KeyGridView() {
             />
           )),
         )}
-        <KeyOverlay gridWidth={size.width} />
+        <KeyOverlay gridWidth={size.width} labelScale={layout.labelScale} />
       </View>
     </View>
   );

@@ -24,7 +24,12 @@ interface KeyTextProps {
   keyFrame: Frame;
 }
 
-function Bubble({ text, keyFrame, gridWidth }: KeyTextProps & KeyOverlayProps) {
+function Bubble({
+  text,
+  keyFrame,
+  gridWidth,
+  labelScale,
+}: KeyTextProps & KeyOverlayProps) {
   const width = keyFrame.width + 2 * BUBBLE_OVERHANG;
   const x = clamp(keyFrame.x - BUBBLE_OVERHANG, 0, gridWidth - width);
   const y = keyFrame.y - BUBBLE_HEIGHT;
@@ -34,7 +39,7 @@ function Bubble({ text, keyFrame, gridWidth }: KeyTextProps & KeyOverlayProps) {
       className={`${SURFACE_CLASS} items-center justify-center`}
       style={toStyle({ x, y, width, height: BUBBLE_HEIGHT })}
     >
-      <KeyLabel text={toDisplayText(text)} fontSize={28} />
+      <KeyLabel text={toDisplayText(text)} fontSize={28 * labelScale} />
     </View>
   );
 }
@@ -42,9 +47,10 @@ function Bubble({ text, keyFrame, gridWidth }: KeyTextProps & KeyOverlayProps) {
 interface ChoicesProps {
   popup: Popup;
   selectedIndex: number;
+  labelScale: number;
 }
 
-function Choices({ popup, selectedIndex }: ChoicesProps) {
+function Choices({ popup, selectedIndex, labelScale }: ChoicesProps) {
   return (
     <>
       <View className={SURFACE_CLASS} style={toStyle(popup.frame)} />
@@ -59,7 +65,7 @@ function Choices({ popup, selectedIndex }: ChoicesProps) {
         >
           <KeyLabel
             text={toDisplayText(text)}
-            fontSize={text.length > 2 ? 16 : 21}
+            fontSize={(text.length > 2 ? 16 : 21) * labelScale}
             tone={index === selectedIndex ? 'onAccent' : 'text'}
           />
         </View>
@@ -90,16 +96,17 @@ function DeletionPreview({ text, keyFrame }: KeyTextProps) {
 
 interface KeyOverlayProps {
   gridWidth: number;
+  labelScale: number;
 }
 
 /** What the newest finger shows above the keys. */
-export function KeyOverlay({ gridWidth }: KeyOverlayProps) {
+export function KeyOverlay(props: KeyOverlayProps) {
   const overlay = useStore(useKeyboard().touches.overlay);
   switch (overlay?.kind) {
     case 'bubble':
-      return <Bubble {...overlay} gridWidth={gridWidth} />;
+      return <Bubble {...overlay} {...props} />;
     case 'popup':
-      return <Choices {...overlay} />;
+      return <Choices {...overlay} labelScale={props.labelScale} />;
     case 'deletion':
       return <DeletionPreview {...overlay} />;
     default:

@@ -28,13 +28,16 @@ function createLetterRows(language: TypingLanguageCode): CharacterKey[][] {
   function createLetterKey(key: LayoutKey, digit: number | null) {
     const digits =
       digit === null ? [] : [...(nativeDigits?.[digit] ?? ''), String(digit)];
+    const { alternates = [] } = key;
+    // English needs the digit more often than an accent; other languages need the accent.
+    const firstChoices = language === 'en' ? digits : alternates.slice(0, 1);
     return createCharacterKey(key.text, {
       shiftedText:
         shiftMode === 'case'
           ? toUpperCase(key.text, language)
           : key.shiftedText ?? key.text,
       hint: digits[0],
-      alternates: [...new Set([...digits, ...(key.alternates ?? [])])],
+      alternates: [...new Set([...firstChoices, ...digits, ...alternates])],
     });
   }
 
@@ -88,12 +91,12 @@ function createTextLayout(
   kind: FieldKind,
   layer: Layer,
 ): KeyLayout {
-  const hasShift = getLetterLayout(language).shiftMode !== 'none';
+  const { shiftMode, labelScale } = getLetterLayout(language);
   const { rows, columnCount } =
     layer === 'letters'
       ? placeCharacterRows(
           createLetterRows(language),
-          hasShift ? { kind: 'shift' } : null,
+          shiftMode === 'none' ? null : { kind: 'shift' },
         )
       : placeCharacterRows(createSymbolRows(layer, language), {
           kind: 'symbolsPage',
@@ -104,6 +107,7 @@ function createTextLayout(
   return {
     rows: [...rows, createBottomRow(language, kind, layer, rows.length)],
     columnCount,
+    labelScale: layer === 'letters' ? labelScale : 1,
     isNumberPad: false,
   };
 }

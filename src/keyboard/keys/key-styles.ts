@@ -38,7 +38,8 @@ export function getKeyAppearance(
     shift,
     enterAction,
     fontSize: Math.round(
-      clamp(Math.min(0.6 * keyWidth, 0.48 * rowHeight), 15, 26),
+      clamp(Math.min(0.6 * keyWidth, 0.48 * rowHeight), 15, 26) *
+        layout.labelScale,
     ),
     hasLowRows: rowHeight < LOW_ROW_HEIGHT,
     isNumberPad: layout.isNumberPad,

@@ -16,7 +16,7 @@ export interface CharacterKey {
   shiftedText: string;
   /** Drawn instead of `text`. */
   label?: string;
-  /** Small text on the key: the first long-press choice, or a phone key's letters. */
+  /** Small text on the key: the digit that a long press offers, or a phone key's letters. */
   hint?: string;
   alternates: readonly string[];
 }
@@ -42,6 +42,8 @@ export interface KeyLayout {
   rows: readonly (readonly Key[])[];
   /** How many character keys span the grid's width. */
   columnCount: number;
+  /** Below 1 for a script with wide letters. */
+  labelScale: number;
   isNumberPad: boolean;
 }
 

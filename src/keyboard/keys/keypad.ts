@@ -9,6 +9,7 @@ import { getKeyLayout } from './key-layout';
 import type { CharacterKey, KeyContent, KeyLayout, Layer } from './key-types';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
+const ENTER_PAUSE_MS = 500;
 
 export type ShiftState = 'off' | 'on' | 'locked';
 
@@ -29,6 +30,7 @@ export function createKeypad({ services }: Core, editor: EditorController) {
   /** Space returns to the letters after punctuation, but not between numbers. */
   let returnsOnSpace = false;
   let typedCount = 0;
+  let enterResumeTime = -Infinity;
   const state = createStore(resolveState);
 
   function getShiftMode() {
@@ -109,6 +111,14 @@ export function createKeypad({ services }: Core, editor: EditorController) {
     returnsOnSpace = !/\d/.test(text);
   }
 
+  function pressEnter(): void {
+    if (Date.now() >= enterResumeTime) {
+      editor.pressEnter();
+      releaseShift();
+      setLayer('letters');
+    }
+  }
+
   function pressKey(key: KeyContent, tap: KeyPoint | null = null): void {
     switch (key.kind) {
       case 'character':
@@ -121,9 +131,7 @@ export function createKeypad({ services }: Core, editor: EditorController) {
         editor.deleteBackward();
         return releaseShift();
       case 'enter':
-        editor.pressEnter();
-        releaseShift();
-        return setLayer('letters');
+        return pressEnter();
       case 'shift':
         return pressShift();
       case 'symbols':
@@ -166,6 +174,11 @@ export function createKeypad({ services }: Core, editor: EditorController) {
     getTypedCount: () => typedCount,
     lockShift: () => setShift('locked'),
     showKeyboardPicker: () => services.inputMethod.showPicker(),
+
+    /** Ignores the second half of a double tap on a button that the enter key has just replaced. */
+    pauseEnter(): void {
+      enterResumeTime = Date.now() + ENTER_PAUSE_MS;
+    },
 
     /** While shift is held, typing does not release it. */
     setShiftHeld(isHeld: boolean): void {

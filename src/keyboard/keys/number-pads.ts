@@ -70,5 +70,10 @@ export function createNumberPad(kind: NumericKind): KeyLayout {
       rowIndex,
     ),
   );
-  return { rows, columnCount: rows[0].length, isNumberPad: true };
+  return {
+    rows,
+    columnCount: rows[0].length,
+    labelScale: 1,
+    isNumberPad: true,
+  };
 }

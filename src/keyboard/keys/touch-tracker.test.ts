@@ -105,6 +105,23 @@ describe('touches', () => {
     expect(nextField.getText()).toBe('');
   });
 
+  test.each([
+    [200, []],
+    [500, [3]],
+  ])(
+    'on enter %i ms after a panel closed perform the actions %j',
+    async (delayMs, expected) => {
+      const { activePanel, field, keys } = await startKeys();
+      activePanel.setState('grammar');
+      activePanel.setState(null);
+      jest.advanceTimersByTime(delayMs);
+
+      keys.tap('enter');
+
+      expect(field.actionIds).toEqual(expected);
+    },
+  );
+
   test('perform no action after sliding off the enter key', async () => {
     const { field, keys } = await startKeys();
 
@@ -146,6 +163,18 @@ describe('a long press', () => {
     keys.lift();
 
     expect(field.getText()).toBe('3');
+  });
+
+  test('types the accent first in a language that uses it', async () => {
+    const { field, keys } = await startKeys({
+      settings: { typingLanguages: ['es'] },
+    });
+
+    keys.press('e');
+    jest.advanceTimersByTime(LONG_PRESS_MS);
+    keys.lift();
+
+    expect(field.getText()).toBe('é');
   });
 
   test('types the choice that the finger slid under, in the shifted case', async () => {
