@@ -115,6 +115,7 @@ test.describe('settings', () => {
     await companion.getField('Search languages').fill('русск');
 
     await companion.getRow('Russian').click();
+    await companion.getButton('Reorder').click();
     await companion.getButton('Move Russian up').click();
     await phone.openChat();
 

@@ -39,6 +39,13 @@ body {
 .companion [dir]:not([dir] *) {
   zoom: var(--font-scale);
 }
+/* It ignores maxFontSizeMultiplier and allowFontScaling, so the app's limits are repeated here. */
+.companion [role='tab'] [dir]:not([dir] *) {
+  zoom: min(var(--font-scale), 1.3);
+}
+.companion [role='img'] [dir]:not([dir] *) {
+  zoom: 1;
+}
 /* Keys do not scale, and neither does a fitted row on a narrow phone. */
 .keyboard-window
   [dir]:not([dir] *, [data-testid='key-grid'] *, [data-testid='fitted-row'] *) {

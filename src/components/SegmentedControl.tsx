@@ -2,14 +2,24 @@ import { Pressable, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 
+const SURFACES = {
+  // The options wrap when large text leaves no room for them on one line.
+  card: {
+    trackClass: 'flex-wrap bg-background',
+    optionClass: 'min-h-10 min-w-[33%] grow',
+  },
+  screen: { trackClass: 'min-h-12 bg-card', optionClass: 'flex-1' },
+  keyboard: { trackClass: 'min-h-10 bg-card', optionClass: 'flex-1' },
+};
+
 interface SegmentedControlProps<Value> {
   /** Names the group for a screen reader. */
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** `card` sits on a companion card; `keyboard` sits on the keyboard's background. */
-  surface?: 'card' | 'keyboard';
+  /** What the control sits on. */
+  surface?: keyof typeof SURFACES;
   className?: string;
 }
 
@@ -22,8 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   className = '',
 }: SegmentedControlProps<Value>) {
   const { hasOutlines } = useTheme();
-  const trackClass =
-    surface === 'card' ? 'min-h-12 bg-background' : 'min-h-10 bg-card';
+  const { trackClass, optionClass } = SURFACES[surface];
   const selectedClass = hasOutlines
     ? 'border border-accent bg-control'
     : 'bg-control';
@@ -42,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 4, bottom: 4 }}
-            className={`flex-1 items-center justify-center rounded-lg px-1 active:opacity-70 ${
+            className={`${optionClass} items-center justify-center rounded-lg px-1 active:opacity-70 ${
               isSelected ? selectedClass : ''
             }`}
           >

@@ -11,7 +11,7 @@ export function splitParagraphs(text: string): string[] {
   return text
     .replace(/\r/g, '')
     .replace(/^(```\w*|[-=| ]{4,})$/gm, '')
-    .replace(/^#+ /gm, '')
+    .replace(/^#+ |`/gm, '')
     .replace(/\[([^\]]+)\]\(([^)]+)\)/g, '$1 ($2)')
     .split(/\n\s*\n/)
     .map(unwrapLines)

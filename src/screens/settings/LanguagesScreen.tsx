@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { MoveButtons } from '../../components/MoveButtons';
+import { MoveButtons, ReorderAction } from '../../components/reordering';
 import { Row } from '../../components/Row';
 import { ScreenScroll, StackScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -18,38 +19,48 @@ import { describeTypingLanguage } from './language-labels';
 
 export function LanguagesScreen({ navigation }: RouteProps<'Languages'>) {
   const { codes, moveLanguage, removeLanguage } = useTypingLanguages();
+  const [isReordering, setIsReordering] = useState(false);
   const hasSeveral = codes.length > 1;
   return (
     <StackScreen title={t('typingLanguages.title')}>
       <ScreenScroll>
         <Section
           title={t('typingLanguages.section')}
+          accessory={
+            hasSeveral && (
+              <ReorderAction
+                isReordering={isReordering}
+                onChange={setIsReordering}
+              />
+            )
+          }
           footer={hasSeveral ? t('typingLanguages.footer') : undefined}
         >
           <Card>
             {codes.map((code, index) => {
               const name = getLanguageName(code);
-              const controls = (
-                <View className="-mr-3 flex-row">
-                  <MoveButtons
-                    name={name}
-                    index={index}
-                    itemCount={codes.length}
-                    onMove={toIndex => moveLanguage(code, toIndex)}
-                  />
-                  <IconButton
-                    glyph={Trash2}
-                    label={t('companion.remove', { name })}
-                    onPress={() => removeLanguage(code)}
-                  />
-                </View>
+              const controls = isReordering ? (
+                <MoveButtons
+                  name={name}
+                  index={index}
+                  itemCount={codes.length}
+                  onMove={toIndex => moveLanguage(code, toIndex)}
+                />
+              ) : (
+                <IconButton
+                  glyph={Trash2}
+                  label={t('companion.remove', { name })}
+                  onPress={() => removeLanguage(code)}
+                />
               );
               return (
                 <Row
                   key={code}
                   label={name}
                   description={describeTypingLanguage(code)}
-                  status={hasSeveral && controls}
+                  status={
+                    hasSeveral && <View className="-mr-3">{controls}</View>
+                  }
                 />
               );
             })}

@@ -6,6 +6,7 @@ export const companion = {
   'companion.moveDown': 'Move {name} down',
   'companion.moveUp': 'Move {name} up',
   'companion.remove': 'Remove {name}',
+  'companion.reorder': 'Reorder',
   'companion.search': 'Search',
 
   'tab.setup': 'Setup',
@@ -128,7 +129,6 @@ export const companion = {
     'The unreadable history and pinned items are deleted, and Keyglot saves what you copy again.',
 
   'pins.title': 'Pinned items',
-  'pins.reorder': 'Reorder',
   'pins.add': 'Add pinned text',
   'pins.showMore': 'Show more ({count})',
   'pins.empty': 'Nothing pinned yet',

@@ -59,8 +59,7 @@ export function CredentialsSection({
       )}
       <SegmentedControl
         label={t('account.modeLabel')}
-        surface="keyboard"
-        className="min-h-12"
+        surface="screen"
         options={[
           { value: 'signIn', label: t('account.signIn') },
           { value: 'signUp', label: t('account.signUp') },

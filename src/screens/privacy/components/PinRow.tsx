@@ -6,7 +6,7 @@ import { createPreview } from '../../../clipboard/clip-text';
 import type { ClipboardEntry } from '../../../clipboard/types';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { MoveButtons } from '../../../components/MoveButtons';
+import { MoveButtons } from '../../../components/reordering';
 import { t } from '../../../i18n';
 import { Thumbnail } from '../../../keyboard/panels/clipboard/Thumbnail';
 

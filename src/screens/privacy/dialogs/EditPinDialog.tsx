@@ -86,6 +86,7 @@ export function EditPinDialog({ navigation, route }: RouteProps<'EditPin'>) {
         control={control}
         name="text"
         label={t('pins.text')}
+        isLabelHidden
         multiline
         autoFocus
       />

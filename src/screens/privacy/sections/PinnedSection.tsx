@@ -10,8 +10,9 @@ import { Card, Divider } from '../../../components/Card';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
 import { useAction } from '../../../components/hooks/useAction';
 import { Icon } from '../../../components/Icon';
+import { ReorderAction } from '../../../components/reordering';
 import { Row } from '../../../components/Row';
-import { Section, SectionAction } from '../../../components/Section';
+import { Section } from '../../../components/Section';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { formatCount } from '../../format';
@@ -53,10 +54,7 @@ export function PinnedSection({ drag, onDragChange }: PinnedSectionProps) {
       title={t('pins.title')}
       accessory={
         canReorder && (
-          <SectionAction
-            label={t(isReorderOn ? 'companion.done' : 'pins.reorder')}
-            onPress={() => setIsReorderOn(!isReorderOn)}
-          />
+          <ReorderAction isReordering={isReorderOn} onChange={setIsReorderOn} />
         )
       }
     >

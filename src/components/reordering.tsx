@@ -3,6 +3,22 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { View } from 'react-native';
 import { t } from '../i18n';
 import { IconButton } from './IconButton';
+import { SectionAction } from './Section';
+
+interface ReorderActionProps {
+  isReordering: boolean;
+  onChange: (isReordering: boolean) => void;
+}
+
+/** Switches a section's rows between their usual buttons and `MoveButtons`. */
+export function ReorderAction({ isReordering, onChange }: ReorderActionProps) {
+  return (
+    <SectionAction
+      label={t(isReordering ? 'companion.done' : 'companion.reorder')}
+      onPress={() => onChange(!isReordering)}
+    />
+  );
+}
 
 interface MoveButtonsProps {
   /** Names the item for a screen reader. */
