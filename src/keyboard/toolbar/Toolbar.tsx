@@ -65,9 +65,13 @@ function AiPanelButton({ feature, glyph }: AiPanelButtonProps) {
   const isActive = useStore(activePanel, panelId => panelId === feature);
 
   function handlePress() {
-    if (!isActive) {
+    const { isLoading, result } = model[feature].state.getState();
+    if (!isActive && result !== null) {
+      // Returning to a result sends nothing, so it works after the last request or offline.
+      activePanel.setState(feature);
+    } else if (!isActive) {
       runIfOpen(() => activePanel.setState(feature));
-    } else if (!model[feature].state.getState().isLoading) {
+    } else if (!isLoading) {
       // The second half of a double tap must not cancel the request that the first half sent.
       activePanel.setState(null);
     }

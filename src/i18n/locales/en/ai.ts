@@ -56,7 +56,7 @@ export const ai = {
   'translate.detectDetail': 'From copied messages',
   'translate.detected': 'auto',
   'translate.swap': 'Swap languages',
-  'translate.hint': 'Copy a message to read it in {language}.',
+  'translate.hint': 'Copy a message to translate it. AI can make mistakes.',
   'translate.offer': 'Translate copied text',
   'translate.dismissOffer': 'Don’t translate copied text',
   'translate.incoming': 'Copied message',

@@ -130,11 +130,7 @@ export function TranslationCards() {
     <PanelNote
       feature="translate"
       isWarning={reason !== null}
-      text={
-        reason
-          ? t(`failure.${reason}`)
-          : t('translate.hint', { language: getLanguageName(myLang) })
-      }
+      text={reason ? t(`failure.${reason}`) : t('translate.hint')}
     />
   );
 }
