@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { type Glyph, Icon } from './Icon';
 
 const KINDS = {
@@ -36,10 +37,10 @@ interface BannerProps {
 export function Banner({ kind, message, glyph, action }: BannerProps) {
   const { tone, borderClass } = KINDS[kind];
   const isAnnounced = kind !== 'info';
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <View
       role={isAnnounced ? 'alert' : undefined}
-      aria-live={isAnnounced ? 'polite' : undefined}
       className={`flex-row gap-3 rounded-2xl border bg-card p-4 ${borderClass}`}
     >
       <Icon glyph={glyph ?? KINDS[kind].glyph} tone={tone} />

@@ -52,8 +52,7 @@ export function SectionAction({
     <Pressable
       role="button"
       onPress={onPress}
-      hitSlop={14}
-      className="active:opacity-60"
+      className="-mx-2 -my-3.5 px-2 py-3.5 active:opacity-60"
     >
       <AppText size="label" weight="semibold" tone={tone}>
         {label}

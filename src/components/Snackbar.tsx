@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { t } from '../i18n';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { IconButton } from './IconButton';
 
 export interface SnackbarContent {
@@ -16,11 +17,11 @@ interface SnackbarProps extends SnackbarContent {
 
 /** Takes its own space below a screen's scrolling content, so that it covers no row. */
 export function Snackbar({ message, action, onDismiss }: SnackbarProps) {
+  useAnnouncement(message);
   return (
     <View className="w-full max-w-2xl self-center px-4 py-2">
       <View
         role="alert"
-        aria-live="polite"
         className="flex-row flex-wrap items-center justify-end rounded-2xl border border-border bg-control pl-4"
       >
         <AppText

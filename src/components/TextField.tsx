@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
 
@@ -30,6 +31,7 @@ export function TextField({
 }: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error ?? null);
   const focusClass = isFocused ? 'border-accent' : 'border-border';
   const borderClass = error === undefined ? focusClass : 'border-danger';
   const heightClass = inputProps.multiline ? 'max-h-48 min-h-24' : 'min-h-12';
@@ -43,13 +45,7 @@ export function TextField({
       )}
       {/* Android scrolls only the input into view, so the keyboard would cover an error below it. */}
       {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          size="label"
-          tone="danger"
-          className="px-1"
-        >
+        <AppText role="alert" size="label" tone="danger" className="px-1">
           {error}
         </AppText>
       )}

@@ -4,7 +4,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import type { Notice } from './keyboard-model';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from '../components/hooks/useAnnouncement';
 
 interface NoticeBarProps {
   notice: Notice;

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { ScreenScroll, StackScreen } from '../../components/Screen';
 import { useCore } from '../../core/CoreProvider';
 import { t } from '../../i18n';
@@ -19,6 +20,9 @@ export function PlansScreen({ navigation }: RouteProps<'Plans'>) {
   const { account, services } = useCore();
   const plan = useStore(account.state, state => state.account?.plan);
   const actions = useBilling();
+  const isSubscribed =
+    actions.outcome === 'purchased' || actions.outcome === 'restored';
+  useAnnouncement(isSubscribed ? t('plans.welcome') : null);
 
   useEffect(() => {
     if (plan === undefined) {
@@ -26,7 +30,7 @@ export function PlansScreen({ navigation }: RouteProps<'Plans'>) {
     }
   }, [navigation, plan]);
 
-  if (actions.outcome === 'purchased' || actions.outcome === 'restored') {
+  if (isSubscribed) {
     return (
       <StackScreen title={t('plans.title')}>
         <ScreenScroll>
@@ -34,7 +38,11 @@ export function PlansScreen({ navigation }: RouteProps<'Plans'>) {
             <EmptyState
               glyph={BadgeCheck}
               title={t('plans.welcome')}
-              message={t(`billing.${actions.outcome}`)}
+              message={t(
+                actions.outcome === 'restored'
+                  ? 'billing.restored'
+                  : 'billing.purchased',
+              )}
             />
           </Card>
           <ProBenefits />

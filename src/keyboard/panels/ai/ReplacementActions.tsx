@@ -5,7 +5,7 @@ import { CheckMeaningButton } from '../translate/CheckMeaningButton';
 import { useAi } from './ai-context';
 import { FittedRow } from './FittedRow';
 import { UndoButton } from './UndoButton';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 /** In dp: the width that both buttons and the short reminder need. */
 const FULL_ROW_WIDTH = 360;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useKeyboardMetrics } from '../../metrics';
 import { ScrollCard } from './ScrollCard';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 interface StatusCardProps {
   icon: ReactNode;

@@ -18,7 +18,7 @@ import { LoadingCard } from '../ai/LoadingCard';
 import { PanelCard } from '../ai/PanelCard';
 import { PanelFooter } from '../ai/PanelFooter';
 import { ScrollCard } from '../ai/ScrollCard';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { AnswerText } from './AnswerText';
 import { QuestionEditor } from './QuestionEditor';

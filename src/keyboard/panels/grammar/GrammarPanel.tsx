@@ -18,7 +18,7 @@ import { PanelFooter } from '../ai/PanelFooter';
 import { PanelNote } from '../ai/PanelNote';
 import { ScrollCard } from '../ai/ScrollCard';
 import { StatusCard } from '../ai/StatusCard';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { DiffText } from './DiffText';
 
 function formatCorrectionCount(count: number | null): string {

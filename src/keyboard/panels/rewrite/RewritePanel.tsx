@@ -10,7 +10,7 @@ import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
 import { CopyButton } from '../ai/CopyButton';
 import { PanelFooter } from '../ai/PanelFooter';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { RewriteOptions } from './RewriteOptions';
 import { RewriteStatus } from './RewriteStatus';

@@ -14,7 +14,7 @@ import { useKeyboardMetrics } from '../../metrics';
 import { DirectionalText } from '../ai/DirectionalText';
 import { getRemedyLink } from '../ai/failure-notice';
 import { PanelCard } from '../ai/PanelCard';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { useRemainingLabel } from '../ai/use-remaining-label';
 
 interface FailureRowProps {

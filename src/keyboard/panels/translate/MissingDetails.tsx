@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
-import { useAnnouncement } from '../../use-announcement';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 interface MissingDetailsProps {
   details: readonly string[];
