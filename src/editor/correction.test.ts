@@ -199,6 +199,12 @@ describe('suggestions', () => {
     expect(listSuggestions()).toEqual([]);
   });
 
+  test('offer nothing for a word with a digit', async () => {
+    const { listSuggestions } = await startTestKeyboard({ text: 'Around 7pm' });
+
+    expect(listSuggestions()).toEqual([]);
+  });
+
   test('offer the emoji that a word names', async () => {
     const { type, listSuggestions } = await startTestKeyboard();
 

@@ -13,7 +13,7 @@ import type {
 } from '../prediction/types';
 import { setIfChanged } from './set-if-changed';
 import type { CurrentWord } from './typing-session';
-import { isAtTokenStart } from './words';
+import { hasDigit, isAtTokenStart } from './words';
 
 export interface Suggestion {
   text: string;
@@ -99,7 +99,7 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
         text: isCapitalized ? capitalizeWord(text, language) : text,
         kind: 'nextWord',
       }));
-    } else if (word) {
+    } else if (word && !hasDigit(word.typed)) {
       items = listReplacements(word, language);
     }
     setIfChanged(suggestions, items);

@@ -52,11 +52,15 @@ export function isAtTokenStart(text: string): boolean {
   return OPENING_PUNCTUATION.test(getTrailingToken(text));
 }
 
+export function hasDigit(word: string): boolean {
+  return DIGIT.test(word);
+}
+
 /** False for numbers, codes such as `7pm`, and a word with a closing quotation mark. */
 export function isPlainWord(word: string): boolean {
   return (
     LETTER.test(word) &&
-    !DIGIT.test(word) &&
+    !hasDigit(word) &&
     !APOSTROPHES.includes(word.slice(-1))
   );
 }

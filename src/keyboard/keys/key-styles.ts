@@ -5,6 +5,8 @@ import type { Key, KeyLayout, Size } from './key-types';
 import type { ShiftState } from './keypad';
 
 const LOW_ROW_HEIGHT = 42;
+const MIN_FONT_SIZE = 15;
+const MAX_FONT_SIZE = 26;
 
 /** What all keys of a grid share. */
 export interface KeyAppearance {
@@ -34,13 +36,13 @@ export function getKeyAppearance(
 ): KeyAppearance {
   const keyWidth = size.width / layout.columnCount;
   const rowHeight = size.height / layout.rows.length;
+  const sizeByWidth =
+    Math.max(0.6 * keyWidth, MIN_FONT_SIZE) * layout.labelScale;
+  const sizeByHeight = clamp(0.48 * rowHeight, MIN_FONT_SIZE, MAX_FONT_SIZE);
   return {
     shift,
     enterAction,
-    fontSize: Math.round(
-      clamp(Math.min(0.6 * keyWidth, 0.48 * rowHeight), 15, 26) *
-        layout.labelScale,
-    ),
+    fontSize: Math.round(Math.min(sizeByWidth, sizeByHeight)),
     hasLowRows: rowHeight < LOW_ROW_HEIGHT,
     isNumberPad: layout.isNumberPad,
   };
