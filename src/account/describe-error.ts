@@ -53,6 +53,8 @@ export function describeError(error: unknown): ErrorDescription {
       return { field: 'code', message: t('error.invalidCode') };
     case 'expired_code':
       return { field: 'code', message: t('error.expiredCode') };
+    case 'unauthenticated':
+      return { message: t('account.sessionExpired') };
     case 'rate_limited':
       return describeRateLimit(error.body.retryAfterSeconds);
     case 'validation_failed':

@@ -1,6 +1,9 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { t } from '../i18n';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { type Glyph, Icon } from './Icon';
 import { Spinner } from './Spinner';
 
@@ -33,6 +36,20 @@ export function EmptyState({
         <View className="mt-3 max-w-full">{children}</View>
       )}
     </View>
+  );
+}
+
+interface FailureStateProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function FailureState({ title, message, onRetry }: FailureStateProps) {
+  return (
+    <EmptyState glyph={CircleAlert} title={title} message={message}>
+      <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
   );
 }
 

@@ -63,6 +63,35 @@ describe('live updates', () => {
   });
 });
 
+it('restores the session on return when the Keystore was unavailable at the start', async () => {
+  const { phone, signIn } = await startTestApp();
+  await signIn();
+  phone.faults.setState({ keystore: true });
+  await render(<App core={createCore(phone.services)} />);
+  await openTab('Account');
+  phone.faults.setState({ keystore: false });
+
+  await act(async () => phone.isCompanionFocused.setState(true));
+
+  expect(await screen.findByText('pro@example.com')).toBeOnTheScreen();
+});
+
+it('offers a retry in place of a screen that throws', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { phone, core, signIn } = await renderApp();
+  phone.billing.getProducts = async () => [
+    { productId: 'proAnnual', price: 1, currencyCode: 'not a currency' },
+  ];
+  await act(() => signIn({ account: { plan: 'free' } }));
+
+  await act(async () => core.pendingDestination.setState('upgrade'));
+
+  expect(
+    await screen.findByText('This screen stopped working'),
+  ).toBeOnTheScreen();
+  logError.mockRestore();
+});
+
 describe('the sign-in form', () => {
   it('keeps a shown password in a protected field', async () => {
     await renderApp();

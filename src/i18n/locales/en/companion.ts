@@ -2,6 +2,8 @@ export const companion = {
   'companion.back': 'Back',
   'companion.changeFailed': 'Couldn’t save that change. Try again.',
   'companion.clearSearch': 'Clear search',
+  'companion.crashed': 'This screen stopped working',
+  'companion.crashedMessage': 'Your keyboard and your data are not affected.',
   'companion.done': 'Done',
   'companion.moveDown': 'Move {name} down',
   'companion.moveUp': 'Move {name} up',

@@ -18,6 +18,13 @@ export function useAccountSync({ account, services }: Core): void {
     [account, services, isActive, userId],
   );
 
+  // Without a session, `refresh` only reads the Keystore again if it was unavailable before.
+  useEffect(() => {
+    if (isFocused && userId === undefined) {
+      account.refresh().catch(() => {});
+    }
+  }, [account, isFocused, userId]);
+
   // Depends on `plan`: a plan that lapsed on the server may have been renewed in the store.
   useEffect(() => {
     if (isActive && isVerified) {

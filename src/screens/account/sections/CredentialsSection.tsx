@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { EmailField, PasswordField } from '../components/fields';
+import { SubmitButton } from '../components/SubmitButton';
 import { useAccountForm } from '../hooks/useAccountForm';
 
 export type CredentialsMode = 'signIn' | 'signUp';
@@ -83,14 +84,7 @@ export function CredentialsSection({
         isNew={mode === 'signUp'}
         onSubmitEditing={form.submit}
       />
-      {form.formError !== undefined && (
-        <Banner kind="error" message={form.formError} />
-      )}
-      <Button
-        label={t(`account.${mode}`)}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton label={t(`account.${mode}`)} form={form} />
       {mode === 'signIn' && (
         <Button
           variant="link"

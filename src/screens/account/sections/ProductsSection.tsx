@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,7 +6,7 @@ import type { Plan } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmptyState, LoadingState } from '../../../components/EmptyState';
+import { FailureState, LoadingState } from '../../../components/EmptyState';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import type { Billing, ProductId } from '../../../services/billing';
@@ -36,17 +35,11 @@ export function ProductsSection({
   if (hasFailed) {
     return (
       <Card>
-        <EmptyState
-          glyph={CloudOff}
+        <FailureState
           title={t('plans.failed')}
           message={t('plans.failedMessage')}
-        >
-          <Button
-            variant="secondary"
-            label={t('common.retry')}
-            onPress={loadProducts}
-          />
-        </EmptyState>
+          onRetry={loadProducts}
+        />
       </Card>
     );
   }

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { resetConfirmationSchema } from '../../../account/form-schemas';
 import { CODE_COOLDOWN_SECONDS } from '../../../account/verification';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { CodeField, PasswordField } from '../components/fields';
 import { ResendButton } from '../components/ResendButton';
+import { SubmitButton } from '../components/SubmitButton';
 import { useAccountForm } from '../hooks/useAccountForm';
 
 interface ResetConfirmationSectionProps {
@@ -56,14 +56,7 @@ export function ResetConfirmationSection({
         isNew
         onSubmitEditing={form.submit}
       />
-      {form.formError !== undefined && (
-        <Banner kind="error" message={form.formError} />
-      )}
-      <Button
-        label={t('reset.submit')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton label={t('reset.submit')} form={form} />
       <ResendButton
         initialDelaySeconds={CODE_COOLDOWN_SECONDS}
         resendCode={resendCode}

@@ -1,10 +1,9 @@
 import { resetRequestSchema } from '../../../account/form-schemas';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { EmailField } from '../components/fields';
+import { SubmitButton } from '../components/SubmitButton';
 import { useAccountForm } from '../hooks/useAccountForm';
 
 interface ResetRequestSectionProps {
@@ -34,14 +33,7 @@ export function ResetRequestSection({
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.formError !== undefined && (
-        <Banner kind="error" message={form.formError} />
-      )}
-      <Button
-        label={t('reset.sendCode')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton label={t('reset.sendCode')} form={form} />
     </>
   );
 }

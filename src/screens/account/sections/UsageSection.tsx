@@ -1,12 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { getUsedCount } from '../../../account/usage';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmptyState, LoadingState } from '../../../components/EmptyState';
+import { FailureState, LoadingState } from '../../../components/EmptyState';
 import { useAction } from '../../../components/hooks/useAction';
 import { Section } from '../../../components/Section';
 import { useCore } from '../../../core/CoreProvider';
@@ -32,17 +30,11 @@ export function UsageSection() {
           {error === null ? (
             <LoadingState />
           ) : (
-            <EmptyState
-              glyph={CloudOff}
+            <FailureState
               title={t('usage.failed')}
               message={t('error.unreachable')}
-            >
-              <Button
-                variant="secondary"
-                label={t('common.retry')}
-                onPress={refreshUsage}
-              />
-            </EmptyState>
+              onRetry={refreshUsage}
+            />
           )}
         </Card>
       </Section>

@@ -7,7 +7,6 @@ import {
   resendVerificationCode,
 } from '../../../account/verification';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { useAction } from '../../../components/hooks/useAction';
@@ -17,6 +16,7 @@ import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { CodeField } from '../components/fields';
 import { ResendButton } from '../components/ResendButton';
+import { SubmitButton } from '../components/SubmitButton';
 import { useAccountForm } from '../hooks/useAccountForm';
 
 interface VerificationSectionProps {
@@ -65,14 +65,7 @@ export function VerificationSection({
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.formError !== undefined && (
-        <Banner kind="error" message={form.formError} />
-      )}
-      <Button
-        label={t('verify.submit')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton label={t('verify.submit')} form={form} />
       <ResendButton
         initialDelaySeconds={hasJustSignedUp ? CODE_COOLDOWN_SECONDS : 0}
         resendCode={() => resendVerificationCode(account)}

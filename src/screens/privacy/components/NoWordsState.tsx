@@ -1,8 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Button } from '../../../components/Button';
-import { EmptyState, LoadingState } from '../../../components/EmptyState';
+import {
+  EmptyState,
+  FailureState,
+  LoadingState,
+} from '../../../components/EmptyState';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useSetting } from '../../settings/hooks/useSetting';
@@ -23,17 +25,11 @@ export function NoWordsState({ status, isFiltered }: NoWordsStateProps) {
   }
   if (status === 'failed') {
     return (
-      <EmptyState
-        glyph={CircleAlert}
+      <FailureState
         title={t('words.failed')}
         message={t('words.failedMessage')}
-      >
-        <Button
-          variant="secondary"
-          label={t('common.retry')}
-          onPress={() => vocabulary.load()}
-        />
-      </EmptyState>
+        onRetry={() => vocabulary.load()}
+      />
     );
   }
   if (isFiltered) {
