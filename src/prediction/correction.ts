@@ -2,7 +2,6 @@ import { compareCosts, type Candidate } from './candidate';
 import { combineCosts } from './costs';
 import type { Decoding } from './decoder/word-decoder';
 import { getBaseLetter } from './folding';
-import { CORRECTION_MARGIN } from './parameters';
 
 /** A word at most this costly belongs to a language; rarer ones may be stray foreign text. */
 const NATIVE_WORD_COST = 1450;
@@ -27,13 +26,17 @@ export function selectCorrection(
   ) {
     return null;
   }
-  const isListed = literals.some(({ entry }) => entry !== null);
-  const [best] = [...selectByLanguage(key, decodings), ...personalCandidates]
+  const isKnown = literals.some(literal => literal.isKnown);
+  // A few personal counts are too little evidence against a dictionary word.
+  const [best] = [
+    ...selectByLanguage(key, decodings),
+    ...(isKnown ? [] : personalCandidates),
+  ]
     .filter(
       candidate =>
         candidate.isComplete &&
         candidate.key !== key &&
-        !undoesDeliberateInput(key, isListed, candidate.key),
+        !undoesDeliberateInput(key, isKnown, candidate.key),
     )
     .sort(compareCosts);
   // A slip in an offensive word stays as typed instead of becoming a harmless word.
@@ -41,10 +44,7 @@ export function selectCorrection(
     return null;
   }
   const costLimit = literals
-    .map(
-      ({ cost, margin }) =>
-        cost - (key.length === 1 ? CORRECTION_MARGIN.singleLetter : margin),
-    )
+    .map(({ cost, margin }) => cost - margin)
     .reduce(combineCosts);
   return best.cost < costLimit ? best : null;
 }
@@ -69,11 +69,11 @@ function selectByLanguage(
 /** True when `replacement` drops an apostrophe (`l'homme`) or a known emphasis (`heyy`). */
 function undoesDeliberateInput(
   key: string,
-  isListed: boolean,
+  isKnown: boolean,
   replacement: string,
 ): boolean {
   return (
     (key.includes("'") && !replacement.includes("'")) ||
-    (isListed && replacement === key.replace(FINAL_REPEATS, '$1'))
+    (isKnown && replacement === key.replace(FINAL_REPEATS, '$1'))
   );
 }

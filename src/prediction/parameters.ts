@@ -43,6 +43,8 @@ export const RANKING = {
   completion: 50,
   /** Added again when that prefix also has an error. */
   inexactCompletion: 550,
+  /** Alternatives to a listed word are dropped when they cost this much more. */
+  maxCostAboveTyped: 650,
   /** Added to the words of the second language until the context suggests it. */
   secondaryLanguage: 200,
   /** The most that the context can favour one language. */
@@ -61,22 +63,28 @@ export const UNLISTED = {
   newEnding: 200,
   /** Added to a word in the rare-word filter. */
   rareWord: 200,
-  /** Subtracted for capitals that the position in the sentence does not explain. */
-  nameBonus: 600,
 };
 
 /** How much more likely than the typed word a correction must be. */
 export const CORRECTION_MARGIN = {
   /** One letter is too little evidence, and chat uses many of them as words. */
   singleLetter: 500,
-  listedWord: 150,
+  knownWord: 150,
   /** In a dictionary without n-grams, where only frequency speaks against the word. */
-  listedWordWithoutContext: 300,
+  knownWordWithoutContext: 300,
+  /** Added for capitals that the position in the sentence does not explain. */
+  name: 600,
 };
 
 export const PERSONAL = {
   /** The probability of a learned word, multiplied by the square root of its count. */
   wordProbability: 0.0002,
   /** The weight of all unseen words against the counted pairs after one word. */
-  unseenPairCount: 6,
+  unseenPairCount: 8,
+  /** Subtracted from a pair's count, because one use may be chance. */
+  pairDiscount: 0.75,
+  /** The weight of the user's pairs against the dictionary's n-grams. */
+  pairWeight: 0.5,
+  /** Added to a habitual phrase, so that it ranks after its first word. */
+  phrase: 70,
 };

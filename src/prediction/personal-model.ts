@@ -18,6 +18,9 @@ const COMPLETION_COUNT = 4;
 /** Words that share this many first letters with the typed word may be its correction. */
 const ANCHOR_LENGTH = 2;
 const ANCHORED_WORD_COUNT = 8;
+const MAX_PHRASE_LENGTH = 3;
+const MIN_PHRASE_COUNT = 3;
+const MIN_PHRASE_SHARE = 0.6;
 
 /** Returns the user's own words that fit the keystrokes. A word can occur twice. */
 export function findPersonalCandidates(
@@ -39,17 +42,47 @@ export function findPersonalCandidates(
     }
   };
 
-  const nextWords = previousWord
-    ? vocabulary.findNextWords(previousWord, NEXT_WORD_COUNT)
-    : [];
-  const pairCount = nextWords.reduce((sum, { count }) => sum + count, 0);
-  for (const { term, count } of nextWords) {
-    addCandidate(term, count / (pairCount + PERSONAL.unseenPairCount));
+  if (previousWord) {
+    const totalCount =
+      (vocabulary.findWord(previousWord)?.count ?? 1) +
+      PERSONAL.unseenPairCount;
+    for (const { term, count } of vocabulary.findNextWords(
+      previousWord,
+      NEXT_WORD_COUNT,
+    )) {
+      addCandidate(
+        term,
+        (PERSONAL.pairWeight * (count - PERSONAL.pairDiscount)) / totalCount,
+      );
+    }
   }
   for (const { term, count } of findSimilarWords(vocabulary, typed)) {
     addCandidate(term, PERSONAL.wordProbability * Math.sqrt(count));
   }
   return candidates;
+}
+
+/** Returns the words that follow most uses of `firstWord`, as `my way` can follow `on`. */
+export function findHabitualWords(
+  vocabulary: VocabularyReader,
+  firstWord: string,
+): string[] {
+  const phrase = [firstWord];
+  while (phrase.length < MAX_PHRASE_LENGTH) {
+    const last = phrase[phrase.length - 1];
+    const [next] = vocabulary.findNextWords(last, 1);
+    const useCount = vocabulary.findWord(last)?.count ?? Infinity;
+    if (
+      !next ||
+      next.count < MIN_PHRASE_COUNT ||
+      next.count < useCount * MIN_PHRASE_SHARE ||
+      phrase.includes(next.term)
+    ) {
+      break;
+    }
+    phrase.push(next.term);
+  }
+  return phrase.slice(1);
 }
 
 function findSimilarWords(

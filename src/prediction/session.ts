@@ -11,7 +11,8 @@ import { foldWord } from './folding';
 import { getLanguageCosts } from './language-choice';
 import { LanguageModel } from './language-model';
 import { applyLetterCase, getLetterCase } from './letter-case';
-import { findPersonalCandidates } from './personal-model';
+import { PERSONAL, RANKING } from './parameters';
+import { findHabitualWords, findPersonalCandidates } from './personal-model';
 import type {
   KeyPoint,
   Prediction,
@@ -33,6 +34,18 @@ const MAX_WORD_LENGTH = 40;
 /** The Korean dictionary lists stems and particles separately, unlike typed words. */
 function hasCorrectableWords(language: LanguageCode): boolean {
   return usesSpaces(language) && language !== 'ko';
+}
+
+/** A word that is likely as typed gets no far-fetched alternatives. */
+function selectPlausibleCandidates({
+  literal,
+  candidates,
+}: Decoding): Candidate[] {
+  return literal.entry
+    ? candidates.filter(
+        ({ cost }) => cost < literal.cost + RANKING.maxCostAboveTyped,
+      )
+    : candidates;
 }
 
 /** Predicts for one set of active languages on one layout. */
@@ -69,11 +82,12 @@ export class PredictionSession {
       ),
     }));
     const personal = this.findPersonalCandidates(typed, key, context.sentence);
-    const ranked = mergeCandidates([
-      ...decodings.flatMap(({ candidates }) => candidates),
+    const words = mergeCandidates([
+      ...decodings.flatMap(selectPlausibleCandidates),
       ...personal,
-    ])
-      .filter(({ isOffensive }) => !isOffensive)
+    ]).filter(({ isOffensive }) => !isOffensive);
+    const ranked = [...words, ...this.findPhrases(words[0])]
+      .sort(compareCosts)
       .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ text }) => this.applyPersonalCase(text));
 
@@ -138,20 +152,43 @@ export class PredictionSession {
       getPrefixCost: key =>
         decoder?.getPrefixCost(key) ??
         (key.startsWith(typedKey) ? 0 : IMPOSSIBLE),
-    }).map(candidate => this.addDictionaryFacts(candidate));
+    }).map(candidate => ({ ...candidate, ...this.findEntry(candidate.text) }));
   }
 
-  /** A learned word may lack its capitals (`monday`), or be offensive. */
-  private addDictionaryFacts(candidate: Candidate): Candidate {
-    let { text, isOffensive } = candidate;
-    for (const dictionary of [...this.dictionaries].reverse()) {
-      const word = dictionary.trie.findWord(candidate.key);
+  /** Returns `first` followed by the words that the user habitually types after it. */
+  private findPhrases(first: Candidate | undefined): Candidate[] {
+    const following = first
+      ? findHabitualWords(this.vocabulary, first.text)
+      : [];
+    const entries = following.map(term => this.findEntry(term));
+    if (
+      !first ||
+      entries.length === 0 ||
+      entries.some(({ isOffensive }) => isOffensive)
+    ) {
+      return [];
+    }
+    const text = [first, ...entries]
+      .map(word => this.applyPersonalCase(word.text))
+      .join(' ');
+    return [
+      { ...first, text, cost: first.cost + PERSONAL.phrase, isComplete: false },
+    ];
+  }
+
+  /** Returns what the dictionaries add to a learned word, which may lack its capitals. */
+  private findEntry(term: string): Pick<Candidate, 'text' | 'isOffensive'> {
+    const key = foldWord(term, this.language);
+    for (const dictionary of this.dictionaries) {
+      const word = dictionary.trie.findWord(key);
       if (word !== NOT_FOUND) {
-        text = dictionary.getDisplayText(word);
-        isOffensive ||= dictionary.isOffensive(word);
+        return {
+          text: dictionary.getDisplayText(word),
+          isOffensive: dictionary.isOffensive(word),
+        };
       }
     }
-    return { ...candidate, text, isOffensive };
+    return { text: term, isOffensive: false };
   }
 
   /** Returns the replacement in its usual case, which may differ from `typed` in case alone. */

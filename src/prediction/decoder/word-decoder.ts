@@ -5,29 +5,11 @@ import { NOT_FOUND } from '../dictionary/sorted-array';
 import { NO_SYMBOL, ROOT } from '../dictionary/trie';
 import { foldWord } from '../folding';
 import type { LanguageModel } from '../language-model';
-import { CORRECTION_MARGIN, EDIT, RANKING, UNLISTED } from '../parameters';
+import { EDIT, RANKING } from '../parameters';
 import type { KeyPoint } from '../types';
 import { BeamSearch } from './beam-search';
+import { readLiteral, type Literal, type TypedWord } from './literal';
 import { findBestSplit } from './word-split';
-
-export interface TypedWord {
-  key: string;
-  /** One for each character of `key`. */
-  taps: readonly (KeyPoint | null)[];
-  /** True when its capitals suggest a name or an acronym. */
-  isNameLike: boolean;
-}
-
-/** The typed word taken at face value, in one language. */
-export interface Literal {
-  cost: number;
-  /** How much less than `cost` a correction must cost. */
-  margin: number;
-  /** The dictionary's entry, or null for an unlisted word. */
-  entry: { text: string; frequencyCost: number; isOffensive: boolean } | null;
-  /** False when it has a digit, a symbol or a letter that the language lacks. */
-  isInAlphabet: boolean;
-}
 
 export interface Decoding {
   literal: Literal;
@@ -85,9 +67,9 @@ export class WordDecoder {
         this.createCandidate(split.words, split.cost + languageCost, true),
       );
     }
-    const literal = this.readLiteral(typed, typedWord, model);
+    const inputCost = this.getPrefixCost(typed.key) + languageCost;
     return {
-      literal: { ...literal, cost: literal.cost + languageCost },
+      literal: readLiteral(dictionary, model, typed, inputCost),
       candidates,
     };
   }
@@ -166,39 +148,6 @@ export class WordDecoder {
       prefixes.push({ node: nodes[index], cost });
     }
     return prefixes;
-  }
-
-  private readLiteral(
-    { key, isNameLike }: TypedWord,
-    word: number,
-    model: LanguageModel,
-  ): Literal {
-    const { dictionary } = this;
-    const inputCost =
-      this.getPrefixCost(key) - (isNameLike ? UNLISTED.nameBonus : 0);
-    const listedMargin = dictionary.wordModel.hasNgrams()
-      ? CORRECTION_MARGIN.listedWord
-      : CORRECTION_MARGIN.listedWordWithoutContext;
-    if (word === NOT_FOUND) {
-      return {
-        cost: inputCost + model.getUnlistedWordCost(key),
-        margin: dictionary.rareWords.has(key) ? listedMargin : 0,
-        entry: null,
-        isInAlphabet: [...key].every(
-          character => dictionary.trie.getSymbol(character) !== NO_SYMBOL,
-        ),
-      };
-    }
-    return {
-      cost: inputCost + model.getTypedWordCost(word),
-      margin: listedMargin,
-      entry: {
-        text: dictionary.getDisplayText(word),
-        frequencyCost: dictionary.trie.getFrequencyCost(word),
-        isOffensive: dictionary.isOffensive(word),
-      },
-      isInAlphabet: true,
-    };
   }
 
   private createCandidate(

@@ -8,7 +8,7 @@ from pathlib import Path
 
 import wordfreq
 
-from keyglot_dictionary.english.misspellings import is_misspelling
+from keyglot_dictionary.english.misspellings import MisspellingDetector
 from keyglot_dictionary.english.offensive_words import is_offensive, read_offensive_words
 from keyglot_dictionary.english.scowl import Spelling, read_spellings
 from keyglot_dictionary.source import WordEntry
@@ -90,10 +90,11 @@ def _remove_errors(
     frequencies: Mapping[str, float], spellings: Mapping[str, list[Spelling]]
 ) -> dict[str, float]:
     correct = {word: frequency for word, frequency in frequencies.items() if word in spellings}
+    detector = MisspellingDetector(correct)
     kept = {
         word: frequency
         for word, frequency in frequencies.items()
-        if word in correct or not is_misspelling(word, frequency, correct)
+        if word in correct or not detector.is_misspelling(word, frequency)
     }
     # "dont", "im" and "cant" are frequent in written text only as contractions.
     for word, frequency in correct.items():
