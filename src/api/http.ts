@@ -12,6 +12,10 @@ export function createSendRequest(network: NetworkService): SendRequest {
     baseURL: network.apiBaseUrl,
     adapter: network.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
+    // React Native's HTTP cache would write the account to disk and keep it after sign-out.
+    headers: { 'Cache-Control': 'no-store' },
+    // React Native's cookie store would load WebView into the keyboard's process.
+    withCredentials: false,
   });
 
   return async <Body>(config: AxiosRequestConfig) => {
