@@ -61,6 +61,40 @@ function restrictImports(paths, patterns) {
   };
 }
 
+/** Tailwind classes that NativeWind drops on Android, or that remount a view when they appear. */
+const BROWSER_CLASS =
+  '/(^|\\s)((fixed|sticky|block|inline|grid|truncate)(\\s|$)|(hover:|inline-|grid-|whitespace-|break-|cursor-|space-[xy]-|divide-|transition))/';
+
+const BROWSER_SYNTAX = [
+  {
+    selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=${BROWSER_CLASS}], TemplateElement[value.raw=${BROWSER_CLASS}])`,
+    message: 'This class works only in the browser preview.',
+  },
+  {
+    selector:
+      'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(SectionList|Slider)$/]) > JSXAttribute[name.name=/[cC]lassName$/]',
+    message: 'NativeWind does not map className on this component. Use style.',
+  },
+  {
+    selector:
+      'JSXAttribute[name.name="style"] > JSXExpressionContainer > ArrowFunctionExpression',
+    message:
+      'NativeWind drops a function-valued style on Android. Use active: classes.',
+  },
+  {
+    selector:
+      'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name="length"]',
+    message: 'A length of 0 renders as text outside <Text>. Compare it with 0.',
+  },
+];
+
+const BLURRING_SCROLL_VIEW = {
+  selector:
+    'JSXOpeningElement[name.name=/^(FlatList|ScrollView)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"][value.value="always"]))',
+  message:
+    'Set keyboardShouldPersistTaps="always"; otherwise a tap blurs the field of the companion.',
+};
+
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 const RULE_DIRECTORIES = [
   'account',
@@ -77,7 +111,7 @@ const RULE_DIRECTORIES = [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'server/', 'generated/', '.venv/', 'android/'],
+  ignorePatterns: ['build/', 'server/', 'generated/', '.venv/', '/android/'],
   overrides: [
     {
       files: ['App.tsx', 'src/**/*.ts', 'src/**/*.tsx'],
@@ -85,6 +119,8 @@ module.exports = {
       rules: {
         ...restrictImports([PLATFORM_APIS], [NATIVE_IMPORTS]),
         'no-console': 'error',
+        'no-restricted-syntax': ['error', ...BROWSER_SYNTAX],
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
         'no-restricted-globals': [
           'error',
           ...[
@@ -146,6 +182,17 @@ module.exports = {
       ),
     },
     {
+      files: ['src/keyboard/**/*.tsx'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...BROWSER_SYNTAX,
+          BLURRING_SCROLL_VIEW,
+        ],
+      },
+    },
+    {
       files: RULE_DIRECTORIES.map(directory => `src/${directory}/**/*.ts`),
       excludedFiles: TEST_FILES,
       rules: restrictImports([], [NATIVE_IMPORTS, VIEW_IMPORTS]),
@@ -153,6 +200,11 @@ module.exports = {
     {
       files: ['dev/**', 'e2e/**', 'tools/**'],
       env: { browser: true, node: true },
+    },
+    {
+      files: ['e2e/**'],
+      // Playwright's fixtures call a function named `use`, which is not React's.
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
     },
   ],
 };
