@@ -137,6 +137,8 @@ export function KeyCap({ content, appearance, isPressed }: KeyCapProps) {
   const opacityClass = isPressed ? 'opacity-50' : 'opacity-100';
   return (
     <View
+      // Otherwise Fabric reparents the label each time that the opacity leaves or returns to 1.
+      collapsable={false}
       className={`mx-[2.5px] flex-1 items-center justify-center rounded-lg ${getFillClass(
         content,
       )} ${marginClass} ${edgeClass} ${opacityClass}`}

@@ -56,6 +56,17 @@ describe('touches', () => {
     expect(field.getText()).toBe(expected);
   });
 
+  test('ignore a second finger that lands above the keys', async () => {
+    const { field, keys } = await startKeys();
+
+    keys.press('t', 0);
+    keys.press({ x: 180, y: -22 }, 1);
+    keys.lift(0);
+    keys.lift(1);
+
+    expect(field.getText()).toBe('t');
+  });
+
   test('keep the key when the finger rolls just past its edge', async () => {
     const { field, keys } = await startKeys();
 

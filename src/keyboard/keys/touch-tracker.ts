@@ -15,6 +15,9 @@ import { findKey } from './key-geometry';
 import type { Key, Point, Size } from './key-types';
 import type { Keypad } from './keypad';
 
+/** How far above the grid, in dp, a touch still types a key. */
+const TOP_EDGE_TOLERANCE = 8;
+
 export type TouchTracker = ReturnType<typeof createTouchTracker>;
 
 function startGesture(
@@ -75,6 +78,10 @@ export function createTouchTracker(
   }
 
   function start(touchId: number, point: Point, size: Size): void {
+    // While one finger is on the grid, Android also sends it the fingers on the strip and the toolbar.
+    if (point.y < -TOP_EDGE_TOLERANCE) {
+      return;
+    }
     // Keys are typed in the order of touch, whichever finger lifts first.
     for (const [otherId, gesture] of [...gestures]) {
       if (gesture.interrupt() || otherId === touchId) {
