@@ -28,7 +28,7 @@ function isSameField(
 }
 
 /**
- * The state of the four AI features. It lives as long as the keyboard root.
+ * The state of the four AI features. It lives as long as the process.
  * `onFieldChange` is called after another field has taken focus and the panels are cleared.
  */
 export function createAiModel(

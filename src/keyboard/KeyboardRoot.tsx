@@ -7,9 +7,9 @@ import { CoreProvider, useCore } from '../core/CoreProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import { KeyboardBody } from './KeyboardBody';
 import { KeyboardContext } from './keyboard-context';
-import { createKeyboardModel } from './keyboard-model';
 import { computeMetrics, MetricsContext } from './metrics';
-import { AiProvider } from './panels/ai/AiProvider';
+import { AiContext } from './panels/ai/ai-context';
+import { getRootModels } from './root-models';
 import { useSuggestionLoader } from './suggestions/use-suggestion-loader';
 
 /** The keyboard's rows have little room to grow with the system's font size. */
@@ -61,13 +61,13 @@ interface KeyboardRootProps {
 }
 
 export function KeyboardRoot({ core }: KeyboardRootProps) {
-  const [model] = useState(() => createKeyboardModel(core));
+  const { keyboard, ai } = getRootModels(core);
   return (
     <CoreProvider core={core}>
-      <KeyboardContext value={model}>
-        <AiProvider>
+      <KeyboardContext value={keyboard}>
+        <AiContext value={ai}>
           <KeyboardFrame />
-        </AiProvider>
+        </AiContext>
       </KeyboardContext>
     </CoreProvider>
   );

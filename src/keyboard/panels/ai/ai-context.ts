@@ -6,7 +6,7 @@ export const AiContext = createContext<AiModel | null>(null);
 export function useAi(): AiModel {
   const model = useContext(AiContext);
   if (model === null) {
-    throw new Error('useAi requires an AiProvider ancestor.');
+    throw new Error('useAi requires a KeyboardRoot ancestor.');
   }
   return model;
 }
