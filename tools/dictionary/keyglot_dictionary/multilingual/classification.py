@@ -12,7 +12,9 @@ from keyglot_dictionary.multilingual.misspellings import MisspellingDetector
 from keyglot_dictionary.multilingual.spelling import find_valid_form
 
 # Below this, a word that the lexicon lacks is more often noise than slang or a name.
-_MIN_UNLISTED_FREQUENCY = 2e-6
+_MIN_SUGGESTED_UNLISTED_FREQUENCY = 2e-6
+# Hunspell lists are nearly complete, so a rarer word that they lack is not even protected.
+_MIN_UNLISTED_HUNSPELL_FREQUENCY = 1e-7
 # A word this much more frequent in English than in the language is stray English text.
 _MIN_ENGLISH_RATIO = 8
 
@@ -47,6 +49,7 @@ def classify_words(
     detector = MisspellingDetector(
         {fold_word(word, config.code): frequencies[word] for word, form in forms.items() if form}
     )
+    min_unlisted_frequency = _MIN_UNLISTED_HUNSPELL_FREQUENCY if config.hunspell else 0
     words = []
     for word, frequency in frequencies.items():
         form, key = forms[word], fold_word(word, config.code)
@@ -57,7 +60,7 @@ def classify_words(
             continue
         elif form:
             words.append(Word(form, frequency, is_native(word)))
-        elif not detector.has_slip(key, frequency):
-            is_common = frequency >= _MIN_UNLISTED_FREQUENCY and is_native(word)
+        elif frequency >= min_unlisted_frequency and not detector.has_slip(key, frequency):
+            is_common = frequency >= _MIN_SUGGESTED_UNLISTED_FREQUENCY and is_native(word)
             words.append(Word(word, frequency, is_common))
     return words

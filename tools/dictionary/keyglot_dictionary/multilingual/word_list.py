@@ -29,6 +29,7 @@ MAX_RARE_WORD_COUNT = 130_000
 _MAX_TOKEN_COUNT = 220_000
 _MAX_WORD_LENGTH = 32
 _ADDITIONAL_WORD_FREQUENCY = 2e-4
+_BARE_PREFIX_FREQUENCY = 1e-5
 
 
 def build_source(config: LanguageConfig) -> DictionarySource:
@@ -75,7 +76,9 @@ def _apply_language_rules(
     if config.code == "it":
         return derive_italian_elisions(frequencies) | frequencies
     if config.elided_prefixes and lexicon:
-        return estimate_elisions(frequencies, config.elided_prefixes.split(), lexicon) | frequencies
+        prefixes = config.elided_prefixes.split()
+        elisions = estimate_elisions(frequencies, prefixes, lexicon)
+        return elisions | frequencies | dict.fromkeys(prefixes, _BARE_PREFIX_FREQUENCY)
     if config.code == "de" and lexicon:
         return restore_german_forms(frequencies, read_cased_probabilities(), lexicon)
     if config.wordfreq == "sh":
