@@ -108,16 +108,27 @@ test('backspace removes one Hindi vowel sign', async ({ phone, keyboard }) => {
   await expect(phone.messageField).toHaveValue('पान');
 });
 
-test('a Greek word is completed with its accent and final sigma', async ({
+test('a Greek word gets its accent and final sigma', async ({
   phone,
   keyboard,
 }) => {
   await openChatIn(phone, 'el');
-  await keyboard.type('Ο ανθρωπ');
 
-  await keyboard.getButton('άνθρωπος').click();
+  await keyboard.type('Ο ανθρωποσ ');
 
   await expect(phone.messageField).toHaveValue('Ο άνθρωπος ');
+});
+
+test('a Russian word is completed from the strip', async ({
+  phone,
+  keyboard,
+}) => {
+  await openChatIn(phone, 'ru');
+  await keyboard.type('Здравс');
+
+  await keyboard.getButton('Здравствуйте').click();
+
+  await expect(phone.messageField).toHaveValue('Здравствуйте ');
 });
 
 test('words of two languages with one script are both left alone', async ({
