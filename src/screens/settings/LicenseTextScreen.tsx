@@ -10,10 +10,12 @@ export function LicenseTextScreen({ route }: RouteProps<'LicenseText'>) {
     <StackScreen title={name}>
       <ScreenScroll>
         {/* Focusable, so that a hardware keyboard can scroll the text. */}
-        <View tabIndex={0}>
-          <AppText size="label" selectable>
-            {paragraphIndexes.map(index => paragraphs[index]).join('\n\n')}
-          </AppText>
+        <View tabIndex={0} className="gap-4">
+          {paragraphIndexes.map((paragraphIndex, position) => (
+            <AppText key={position} size="label" selectable>
+              {paragraphs[paragraphIndex]}
+            </AppText>
+          ))}
         </View>
       </ScreenScroll>
     </StackScreen>
