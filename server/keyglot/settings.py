@@ -86,8 +86,6 @@ DATABASES = {
         "CONN_HEALTH_CHECKS": True,
         "OPTIONS": {**_database["OPTIONS"], "pool": _pool},
     },
-    # channels-postgres deletes group members through an alias of this name.
-    "channels_postgres": {**_database, "TEST": {"MIRROR": "default"}},
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -164,6 +162,7 @@ AI_API_KEY = env.str("AI_API_KEY", default="")
 AI_MODEL = env.str("AI_MODEL", default="")
 AI_MAX_TOKENS = env.int("AI_MAX_TOKENS", default=8192)
 AI_MAX_TOKENS_PARAMETER = env.str("AI_MAX_TOKENS_PARAMETER", default="max_completion_tokens")
+AI_REASONING_EFFORT = env.str("AI_REASONING_EFFORT", default="")
 # Below the app's 20 s timeout, so that a result which the app no longer awaits is not counted.
 AI_DEADLINE_SECONDS = 17.0
 
@@ -200,7 +199,7 @@ CELERY_BEAT_SCHEDULE = {
 LIVE_CONNECTION_LIFETIME_SECONDS = 24 * 60 * 60
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "keyglot.live.layer.ReconnectingChannelLayer",
+        "BACKEND": "keyglot.live.layer.ChannelLayer",
         "CONFIG": {
             **_database,
             "TIME_ZONE": None,

@@ -97,6 +97,8 @@ def _build_body(prompt: Prompt) -> dict[str, object]:
         settings.AI_MAX_TOKENS_PARAMETER: settings.AI_MAX_TOKENS,
         "store": False,
     }
+    if settings.AI_REASONING_EFFORT:
+        body["reasoning_effort"] = settings.AI_REASONING_EFFORT
     if prompt.is_structured:
         body["response_format"] = RESPONSE_FORMAT
     return body

@@ -2,15 +2,24 @@
 
 import re
 
+# `re` has no class for quotation marks, or for the combining marks that Indic vowels are.
 import regex
 
-# Links, e-mail addresses, @names and #tags are the same in every language.
-UNTRANSLATABLE_TOKEN = re.compile(r"(?:https?://|www\.|[@#])[!-~]+|(?<![!-~])[!-~]+@[!-~]+")
-# `re` has no class for combining marks, which Indic scripts write vowels with.
+ASCII_TOKEN = re.compile(r"[!-~]+")
+# What marks a link, e-mail address, @name, #tag, file name or code, which no language changes.
+IDENTIFIER_PART = re.compile(r"[@#_\d]|://|\w\.\w\w")
 WORD = regex.compile(r"\p{L}[\p{L}\p{M}]*")
-LIST_MARKER = re.compile(r"^[ \t]*(?:[-*•]|\d+[.)])[ \t]", re.MULTILINE)
 # Thai, kana and Han, which are written without spaces.
 UNSPACED_LETTER = re.compile(r"[\u0e01-\u0e2e\u3041-\u30ff\u4e00-\u9fff]")
+# The lower-case words of names such as "Maria de la Cruz" and "Lord of the Rings".
+NAME_PARTICLE = re.compile(r"al|bin|d[aeiou]|d[ao]s|de[lnr]|el|l[ae]|l[ao]s|of|the|v[ao]n|y")
+LEADING_QUOTE = regex.compile(r"\W*[\p{Quotation_Mark}《〈]")
+
+BULLET_LINE = re.compile(r"^[ \t]*[-*•][ \t]", re.MULTILINE)
+# A list counts from 1, unlike the dates "3. Mai" and "4. Mai".
+FIRST_NUMBERED_LINE = re.compile(r"^[ \t]*[12][.)][ \t]", re.MULTILINE)
+# Includes the markers that other scripts prefer, such as "・" and "1、".
+ANY_MARKED_LINE = regex.compile(r"^[\h\p{Cf}]*(?:[\p{Pd}*•・·]|\d+\p{P})", regex.MULTILINE)
 
 MIN_ASCII_LETTERS_FOR_DETECTION = 4
 MIN_SENTENCE_WORD_COUNT = 3
@@ -19,8 +28,11 @@ MIN_SENTENCE_UNSPACED_LETTER_COUNT = 8
 
 
 def extract_words(text: str) -> list[str]:
-    """Returns the words outside links and handles."""
-    return WORD.findall(UNTRANSLATABLE_TOKEN.sub(" ", text))
+    """Returns the words outside links, handles and codes."""
+    prose = ASCII_TOKEN.sub(
+        lambda token: " " if IDENTIFIER_PART.search(token[0]) else token[0], text
+    )
+    return WORD.findall(prose)
 
 
 def is_too_short_to_detect(words: list[str]) -> bool:
@@ -36,8 +48,17 @@ def is_sentence(words: list[str]) -> bool:
     return (
         len(words) >= MIN_SENTENCE_WORD_COUNT
         and len(uncapitalized_words) >= MIN_SENTENCE_UNCAPITALIZED_WORD_COUNT
+        and not all(map(NAME_PARTICLE.fullmatch, uncapitalized_words))
     )
 
 
-def count_list_markers(text: str) -> int:
-    return len(LIST_MARKER.findall(text))
+def starts_with_quote(text: str) -> bool:
+    return LEADING_QUOTE.match(text) is not None
+
+
+def has_list(text: str) -> bool:
+    return len(BULLET_LINE.findall(text)) > 1 or len(FIRST_NUMBERED_LINE.findall(text)) > 1
+
+
+def has_list_marker(text: str) -> bool:
+    return ANY_MARKED_LINE.search(text) is not None

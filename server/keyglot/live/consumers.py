@@ -10,6 +10,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from keyglot.accounts.sessions import get_session_user, read_session_id
 from keyglot.core.errors import ApiError
 from keyglot.core.serializers import serialize
+from keyglot.live.layer import ChannelLayer
 from keyglot.live.notifications import get_group_name
 from keyglot.usage.quotas import get_quota
 from keyglot.usage.serializers import AccountStateSerializer
@@ -22,9 +23,16 @@ CLOSE_UNAUTHENTICATED = 4401
 class AccountConsumer(AsyncWebsocketConsumer):
     """Expects {"access": token}, then sends the account and usage at once and after each change."""
 
+    channel_layer: ChannelLayer
     session_id: str | None = None
     group_name: str | None = None
     close_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, *args: Any) -> None:
+        try:
+            await super().__call__(*args)
+        finally:
+            self.channel_layer.release_channel(self.channel_name)
 
     async def connect(self) -> None:
         await self.accept()

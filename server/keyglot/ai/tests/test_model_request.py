@@ -60,3 +60,11 @@ def test_the_token_limit_parameter_is_configurable(pro_client, model, settings):
     pro_client.translate()
 
     assert model.requests[0]["body"]["max_tokens"] == settings.AI_MAX_TOKENS
+
+
+def test_the_reasoning_effort_is_configurable(pro_client, model, settings):
+    settings.AI_REASONING_EFFORT = "low"
+
+    pro_client.translate()
+
+    assert model.requests[0]["body"]["reasoning_effort"] == "low"

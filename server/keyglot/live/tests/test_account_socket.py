@@ -2,6 +2,8 @@ import json
 from contextlib import ExitStack
 
 import pytest
+from channels_postgres.core import ASYNCIO_EVENT_CHANNEL_MAPPING
+from channels_postgres.models import GroupChannel
 from django.db import connection
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
@@ -118,3 +120,22 @@ def test_updates_resume_after_the_listener_loses_its_connection(pro_client, mode
     pro_client.translate()
 
     assert receive_state(socket)["usage"]["translateUsed"] == 1
+
+
+def test_a_closed_socket_leaves_no_group_member_or_queue(free_client, subscribe):
+    socket = subscribe(free_client)
+    channel = GroupChannel.objects.latest("pk").channel
+
+    socket.close()
+    wait_until(lambda: channel not in ASYNCIO_EVENT_CHANNEL_MAPPING, timeout_seconds=10)
+
+    assert not GroupChannel.objects.filter(channel=channel).exists()
+
+
+def test_verification_closes_the_socket_of_another_account_with_the_address(api, subscribe):
+    socket = subscribe(api.sign_up())
+    owner = api.sign_up()
+
+    owner.post("/auth/verify", {"code": read_mailed_code()})
+
+    assert receive_close_code(socket) == 4401
