@@ -11,6 +11,7 @@ from django.utils import timezone
 
 from keyglot.accounts.models import EmailCode, User
 from keyglot.accounts.sessions import start_session
+from keyglot.billing.models import RetainedUsage
 from keyglot.core.models import RateLimitCounter
 from keyglot.usage.models import Plan, Quota
 from testing.api_client import EMAIL, PASSWORD, ApiClient
@@ -31,6 +32,7 @@ def delete_rows(database):
     User.objects.all().delete()
     EmailCode.objects.all().delete()
     RateLimitCounter.objects.all().delete()
+    RetainedUsage.objects.all().delete()
 
 
 @pytest.fixture(scope="session")

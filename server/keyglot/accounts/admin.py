@@ -27,6 +27,7 @@ class RateLimitedLoginForm(AdminAuthenticationForm):
 
 admin.site.login_form = RateLimitedLoginForm
 admin.site.site_header = admin.site.site_title = "Keyglot administration"
+admin.site.site_url = None
 
 
 @admin.register(User)

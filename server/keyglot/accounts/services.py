@@ -1,11 +1,13 @@
-"""Sign-up, sign-in, verification, password reset and deletion. Addresses arrive normalised."""
+"""Sign-up, sign-in, verification, password reset and deletion. Addresses arrive normalized."""
 
+from django.contrib.admin.models import LogEntry
 from django.contrib.auth import authenticate
 from django.db import transaction
 
 from keyglot.accounts.codes import consume_code, get_cooldown_seconds, request_code
 from keyglot.accounts.models import EmailCode, User
 from keyglot.accounts.tasks import send_code_mail
+from keyglot.billing.services import retain_purchase_usage
 from keyglot.core.errors import ApiError, ErrorCode
 from keyglot.core.rate_limits import enforce_rate_limit
 from keyglot.live.notifications import notify_on_commit
@@ -72,6 +74,9 @@ def delete_account(user: User) -> None:
     notify_on_commit(user.pk)
     if user.is_verified:
         EmailCode.objects.filter(email=user.email).delete()
+    retain_purchase_usage(user)
+    # The admin's history names an account, and its quota, by address.
+    LogEntry.objects.filter(object_id=str(user.pk)).update(object_repr="Deleted account")
     user.delete()
 
 
@@ -83,7 +88,9 @@ def _claim_address(user: User) -> None:
     has_other_owner = any(account.is_verified and account != user for account in locked_accounts)
     if user not in locked_accounts or has_other_owner:
         raise ApiError(ErrorCode.EMAIL_TAKEN)
-    accounts.exclude(pk=user.pk).delete()
+    for account in locked_accounts:
+        if account != user:
+            delete_account(account)
     user.is_verified = True
     user.save(update_fields=["is_verified"])
     notify_on_commit(user.pk)

@@ -16,3 +16,18 @@ class Purchase(models.Model):
 
     def __str__(self) -> str:
         return f"Purchase {self.pk}"
+
+
+class RetainedUsage(models.Model):
+    """The counts of a deleted account's purchase, kept until the end of their period.
+
+    Otherwise deleting the account and restoring the purchase would reset the usage.
+    """
+
+    token_hash = models.CharField(primary_key=True, max_length=64)
+    plan_started_at = models.DateTimeField()
+    used_counts = models.JSONField()
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Usage until {self.expires_at}"

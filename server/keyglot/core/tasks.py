@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from keyglot.accounts.codes import CODE_LIFETIME
 from keyglot.accounts.models import EmailCode, LoginSession
+from keyglot.billing.models import RetainedUsage
 from keyglot.core.models import RateLimitCounter
 
 UNSENT_MAIL_LIFETIME = timedelta(days=7)
@@ -20,6 +21,7 @@ def purge_expired_rows() -> None:
     """Celery's own backend_cleanup task purges task results."""
     now = timezone.now()
     RateLimitCounter.objects.filter(expires_at__lt=now).delete()
+    RetainedUsage.objects.filter(expires_at__lt=now).delete()
     EmailCode.objects.filter(sent_at__lt=now - CODE_LIFETIME).delete()
     EmailCode.objects.filter(sent_at=None, requested_at__lt=now - UNSENT_MAIL_LIFETIME).delete()
     idle_since = now - settings.LOGIN_SESSION_IDLE_LIFETIME

@@ -1,6 +1,10 @@
+from datetime import datetime
 from typing import Any
 
+from django import forms
 from django.contrib import admin
+from django.contrib.admin.views.main import ChangeList
+from django.db.models import Case, QuerySet, Value, When
 from django.http import HttpRequest
 from django.utils import timezone
 
@@ -12,17 +16,46 @@ USED_FIELDS = tuple(f"{feature}_used" for feature in Feature.values)
 OWN_URL_NAMES = ("usage_quota_change", "usage_quota_delete")
 
 
+class CurrentPlanFilter(admin.SimpleListFilter):
+    title = parameter_name = "plan"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, Any]]:
+        return Plan.choices
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[Quota]) -> QuerySet[Quota]:
+        if self.value() is None:
+            return queryset
+        lapsed = When(plan_expires_at__lte=timezone.now(), then=Value(Plan.FREE))
+        return queryset.alias(current_plan=Case(lapsed, default="plan")).filter(
+            current_plan=self.value()
+        )
+
+
+class QuotaForm(forms.ModelForm[Quota]):
+    def clean_plan_expires_at(self) -> datetime | None:
+        expires_at: datetime | None = self.cleaned_data["plan_expires_at"]
+        if expires_at and expires_at <= timezone.now():
+            raise forms.ValidationError("Enter a time in the future. To end a plan, choose Free.")
+        return expires_at
+
+
 @admin.register(Quota)
 class QuotaAdmin(admin.ModelAdmin[Quota]):
-    """Grants plans. The list shows the stored row; the form shows the current period."""
+    """Grants plans. Its pages show the current period, which the stored row can be behind."""
 
-    list_display = ("user", "plan", "plan_expires_at", "period_start", *USED_FIELDS)
-    list_filter = ("plan",)
+    form = QuotaForm
+    list_display = ("user", "is_verified", "plan", "plan_expires_at", "resets_at", *USED_FIELDS)
+    list_filter = (CurrentPlanFilter,)
+    ordering = ("user__email",)
     list_select_related = ("user",)
     search_fields = ("user__email",)
     fields = ("user", "plan", "plan_expires_at", "period_start", "resets_at", *USED_FIELDS)
     readonly_fields = ("user", "period_start", "resets_at", *USED_FIELDS)
     actions = None
+
+    @admin.display(description="verified", boolean=True)
+    def is_verified(self, quota: Quota) -> bool:
+        return quota.user.is_verified
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
@@ -31,6 +64,12 @@ class QuotaAdmin(admin.ModelAdmin[Quota]):
         """Allows deletion only as part of deleting the account."""
         is_own_page = request.resolver_match and request.resolver_match.url_name in OWN_URL_NAMES
         return not is_own_page and super().has_delete_permission(request, obj)
+
+    def get_changelist_instance(self, request: HttpRequest) -> ChangeList:
+        changelist = super().get_changelist_instance(request)
+        for quota in changelist.result_list:
+            quota.advance_to(timezone.now())
+        return changelist
 
     def get_object(
         self, request: HttpRequest, object_id: str, from_field: str | None = None

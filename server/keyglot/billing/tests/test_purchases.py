@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from keyglot.billing.models import RetainedUsage
+from keyglot.core.tasks import purge_expired_rows
 from keyglot.usage.models import Quota
 from testing.inspection import dump_database
 
@@ -67,6 +69,40 @@ def test_a_renewal_restores_a_lapsed_plan(free_client, clock):
     clock.shift(timedelta(days=40))
 
     assert redeem(free_client.refresh_session()).json()["account"]["plan"] == "proMonthly"
+
+
+@pytest.fixture
+def deleted_accounts_usage(free_client):
+    """Redeems the annual token, uses some of its quota and deletes the account."""
+    redeem(free_client, "annual-token", "proAnnual")
+    Quota.objects.update(ask_used=9)
+    usage = free_client.get_usage()
+    free_client.delete("/account")
+    return usage
+
+
+def test_restoring_after_account_deletion_keeps_the_usage(deleted_accounts_usage, create_client):
+    state = redeem(create_client(), "annual-token", "proAnnual").json()
+
+    assert state["usage"] == deleted_accounts_usage
+
+
+@pytest.mark.usefixtures("deleted_accounts_usage")
+def test_restoring_in_a_later_period_starts_from_zero(create_client, clock):
+    clock.shift(timedelta(days=32))
+
+    state = redeem(create_client(), "annual-token", "proAnnual").json()
+
+    assert state["usage"]["askUsed"] == 0
+
+
+@pytest.mark.usefixtures("deleted_accounts_usage")
+def test_a_deleted_accounts_usage_is_purged_after_its_period(clock):
+    clock.shift(timedelta(days=32))
+
+    purge_expired_rows()
+
+    assert not RetainedUsage.objects.exists()
 
 
 def test_a_token_binds_to_one_account_under_concurrency(create_client, executor):

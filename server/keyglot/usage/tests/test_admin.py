@@ -2,10 +2,12 @@ from datetime import timedelta
 
 import pytest
 import requests
+from django.utils import timezone
 
 from keyglot.accounts.models import User
 from keyglot.usage.models import Plan
 from testing.api_client import EMAIL, PASSWORD
+from testing.inspection import dump_database
 
 OPERATOR_EMAIL = "operator@example.org"
 
@@ -83,3 +85,32 @@ def test_admin_logins_are_rate_limited(server_url, browser, settings):
     settings.RATE_LIMITS = {"signin_email": (1, timedelta(minutes=1))}
 
     assert "Too many requests" in AdminBrowser(server_url).log_in().text
+
+
+def test_deleting_an_account_removes_its_address_from_the_admins_history(browser, free_client):
+    browser.submit(f"usage/quota/{get_user_id()}/change/", plan="proAnnual")
+
+    free_client.delete("/account")
+
+    assert EMAIL not in dump_database()
+
+
+def test_the_list_shows_a_lapsed_plan_as_free(browser, create_client):
+    create_client(plan=Plan.PRO_ANNUAL, plan_expires_at=timezone.now())
+
+    assert '<td class="field-plan">Free</td>' in browser.get(f"usage/quota/?q={EMAIL}").text
+
+
+@pytest.mark.parametrize(("plan", "is_listed"), [("free", True), ("proAnnual", False)])
+def test_the_plan_filter_treats_a_lapsed_plan_as_free(browser, create_client, plan, is_listed):
+    create_client(plan=Plan.PRO_ANNUAL, plan_expires_at=timezone.now())
+
+    assert (EMAIL in browser.get(f"usage/quota/?plan={plan}").text) is is_listed
+
+
+def test_a_grant_that_has_already_expired_is_refused(browser, free_client):
+    expiry = {"plan_expires_at_0": "2020-01-01", "plan_expires_at_1": "00:00"}
+
+    page = browser.submit(f"usage/quota/{get_user_id()}/change/", plan="proAnnual", **expiry)
+
+    assert "Enter a time in the future" in page.text
