@@ -31,9 +31,11 @@ export const EDIT = {
 
 export const SEARCH = {
   /** The most hypotheses kept after each tap. */
-  beamSize: 96,
+  beamSize: 128,
   /** Hypotheses that cost this much more than the best one are dropped. */
-  beamWidth: 1700,
+  beamWidth: 1900,
+  /** How many of the beam's complete words are scored in context. */
+  maxScoredWordCount: 12,
 };
 
 export const RANKING = {

@@ -24,8 +24,7 @@ export class BeamSearch {
     this.errorModel = new ErrorModel(trie, keyCenters);
     this.frontier = new Frontier(trie);
     this.frontier.add(ROOT, 0);
-    this.addOmissions();
-    this.beams = [this.frontier.takeBeam()];
+    this.beams = [this.finishStep()];
   }
 
   /** Brings `observations` and `beams` up to date with the lookup key `key`. */
@@ -56,9 +55,8 @@ export class BeamSearch {
           observation,
         );
       }
-      this.addOmissions();
       observations.push(observation);
-      beams.push(this.frontier.takeBeam());
+      beams.push(this.finishStep());
     }
   }
 
@@ -74,6 +72,9 @@ export class BeamSearch {
       const cost = costs[index];
       frontier.add(node, cost + insertionCost);
       const budget = frontier.priorityLimit - cost;
+      if (subtreeCosts[node] * scale >= budget) {
+        return;
+      }
       const end = trie.getSubtreeEnd(node);
       for (let child = node + 1; child < end; child += subtreeSizes[child]) {
         const symbolCost = symbolCosts[symbols[child]];
@@ -109,31 +110,46 @@ export class BeamSearch {
     }
   }
 
-  /** Extends the frontier's hypotheses, including new ones, by untyped letters. */
-  private addOmissions(): void {
+  /** Extends the step's best hypotheses by untyped letters, and returns its beam. */
+  private finishStep(): Beam {
+    const { frontier } = this;
+    const { nodes, costs } = frontier.prune();
+    for (let index = 0; index < nodes.length; index++) {
+      const node = nodes[index];
+      this.addOmissions(
+        node,
+        costs[index] + (node === ROOT ? EDIT.firstLetterSurcharge : 0),
+      );
+    }
+    const beam = frontier.prune();
+    frontier.clear();
+    return beam;
+  }
+
+  private addOmissions(node: number, cost: number): void {
     const { trie, frontier } = this;
     const { symbols, subtreeSizes, subtreeCosts } = trie;
-    const { nodes, costs } = frontier;
-    const { omissionCosts } = this.errorModel;
-    const { repeatedOmission, apostropheOmission } = EDIT;
     const scale = STORED_COST_SCALE;
-    for (let slot = 0; slot < frontier.size; slot++) {
-      const node = nodes[slot];
-      const cost =
-        costs[slot] + (node === ROOT ? EDIT.firstLetterSurcharge : 0);
-      const budget = frontier.priorityLimit - cost;
-      if (apostropheOmission + subtreeCosts[node] * scale >= budget) {
-        continue;
-      }
-      const previousSymbol = symbols[node];
-      const end = trie.getSubtreeEnd(node);
-      for (let child = node + 1; child < end; child += subtreeSizes[child]) {
-        const symbol = symbols[child];
-        const omissionCost =
-          symbol === previousSymbol ? repeatedOmission : omissionCosts[symbol];
-        if (omissionCost + subtreeCosts[child] * scale < budget) {
-          frontier.add(child, cost + omissionCost);
-        }
+    const budget = frontier.priorityLimit - cost;
+    const lookahead = subtreeCosts[node] * scale;
+    // Only a missed apostrophe, whose symbol sorts first, costs less than a missed repeat.
+    const end =
+      EDIT.repeatedOmission + lookahead < budget
+        ? trie.getSubtreeEnd(node)
+        : Math.min(node + 2, trie.getSubtreeEnd(node));
+    const { omissionCosts } = this.errorModel;
+    const previousSymbol = symbols[node];
+    for (let child = node + 1; child < end; child += subtreeSizes[child]) {
+      const symbol = symbols[child];
+      const omissionCost =
+        symbol === previousSymbol
+          ? EDIT.repeatedOmission
+          : omissionCosts[symbol];
+      if (
+        omissionCost + subtreeCosts[child] * scale < budget &&
+        frontier.add(child, cost + omissionCost)
+      ) {
+        this.addOmissions(child, cost + omissionCost);
       }
     }
   }

@@ -5,7 +5,7 @@ import { NOT_FOUND } from '../dictionary/sorted-array';
 import { NO_SYMBOL, ROOT } from '../dictionary/trie';
 import { foldWord } from '../folding';
 import type { LanguageModel } from '../language-model';
-import { EDIT, RANKING } from '../parameters';
+import { EDIT, RANKING, SEARCH } from '../parameters';
 import type { KeyPoint } from '../types';
 import { BeamSearch } from './beam-search';
 import { readLiteral, type Literal, type TypedWord } from './literal';
@@ -99,8 +99,13 @@ export class WordDecoder {
   private findCompleteWords(model: LanguageModel): ScoredWord[] {
     const { beams } = this.search;
     const { nodes, costs } = beams[beams.length - 1];
+    const maxCount = beams.length > 1 ? SEARCH.maxScoredWordCount : 0;
     const words: ScoredWord[] = [];
-    for (let index = 0; beams.length > 1 && index < nodes.length; index++) {
+    for (
+      let index = 0;
+      index < nodes.length && words.length < maxCount;
+      index++
+    ) {
       const word = nodes[index];
       if (this.dictionary.trie.isWord(word)) {
         const cost = costs[index] + model.getCorrectionCost(word);

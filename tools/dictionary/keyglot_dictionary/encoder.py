@@ -11,6 +11,7 @@ from keyglot_dictionary.character_model import train_character_model
 from keyglot_dictionary.costs import quantize_probabilities
 from keyglot_dictionary.folding import fold_word, get_case_mask
 from keyglot_dictionary.ngrams import create_empty_ngrams
+from keyglot_dictionary.pruning import Objective, prune_model
 from keyglot_dictionary.source import SENTENCE_START, DictionarySource, WordEntry
 from keyglot_dictionary.trie import ROOT, Trie, build_trie
 from keyglot_dictionary.trigram_model import TrigramModel
@@ -23,6 +24,8 @@ _MAX_CODE_UNIT = "\uffff"
 _MIN_UNLISTED_PROBABILITY = 0.005
 _SENTENCE_START_PROBABILITY = 0.1
 _WORDS_PER_CHARACTER_MODEL_BYTE = 2
+_CHARACTER_OBJECTIVE = Objective(emphasis=0.45)
+_WORD_OBJECTIVE = Objective(emphasis=0.35, top_choice_weight=4)
 
 
 def encode_dictionary(source: DictionarySource) -> bytes:
@@ -42,7 +45,11 @@ def encode_dictionary(source: DictionarySource) -> bytes:
 
     rare_keys = {fold_word(word, source.language) for word in source.rare_words} - entries.keys()
     unlisted_probability = max(1 - frequencies.sum(), _MIN_UNLISTED_PROBABILITY)
-    character_model = train_character_model(entries, symbols)
+    character_model = prune_model(
+        train_character_model(entries, symbols),
+        len(entries) // _WORDS_PER_CHARACTER_MODEL_BYTE,
+        _CHARACTER_OBJECTIVE,
+    )
     return _join_sections(
         [
             _pack("<u2", map(ord, alphabet)),
@@ -56,7 +63,7 @@ def encode_dictionary(source: DictionarySource) -> bytes:
             build_bloom_filter(rare_keys),
             _pack("u1", quantize_probabilities(np.array([unlisted_probability]))),
             _pack("u1", quantize_probabilities(character_model.unigrams)),
-            *character_model.prune(len(entries) // _WORDS_PER_CHARACTER_MODEL_BYTE).encode(),
+            *character_model.encode(),
             *_build_word_model(source, trie, entries_by_node).encode(),
         ]
     )
@@ -101,7 +108,7 @@ def _build_word_model(
         bigrams.select(bigrams.tokens[:, -1] != ROOT),
         trigrams.select(trigrams.tokens[:, -1] != ROOT),
     )
-    return model.prune(source.max_ngram_bytes)
+    return prune_model(model, source.max_ngram_bytes, _WORD_OBJECTIVE)
 
 
 def _pack(data_type: str, values: Iterable[int]) -> bytes:

@@ -4,6 +4,7 @@ import pytest
 from keyglot_dictionary.encoder import encode_dictionary
 from keyglot_dictionary.folding import fold_word, get_case_mask
 from keyglot_dictionary.ngrams import Ngrams, create_empty_ngrams
+from keyglot_dictionary.pruning import Objective, prune_model
 from keyglot_dictionary.source import DictionarySource, WordEntry
 from keyglot_dictionary.trie import build_trie
 from keyglot_dictionary.trigram_model import TrigramModel
@@ -68,7 +69,9 @@ def test_trie_stores_the_lowest_cost_of_each_subtree():
 def test_pruning_drops_the_bigram_that_backoff_predicts():
     model = create_bigram_model([[0, 1], [1, 2]], [0.25, 0.9])
 
-    assert model.prune(max_byte_count=15).bigrams.tokens.tolist() == [[1, 2]]
+    pruned = prune_model(model, max_byte_count=15, objective=Objective(emphasis=0))
+
+    assert pruned.bigrams.tokens.tolist() == [[1, 2]]
 
 
 def test_reweighting_shares_out_the_probability_of_a_removed_token():

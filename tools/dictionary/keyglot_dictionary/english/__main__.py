@@ -11,7 +11,7 @@ from keyglot_dictionary.source import DictionarySource
 
 _PROJECT_DIRECTORY = Path(__file__).parents[2]
 _DEFAULT_OUTPUT = _PROJECT_DIRECTORY.parents[1] / "assets/dictionaries/en.dict"
-_MAX_NGRAM_BYTES = 4_300_000
+_MAX_NGRAM_BYTES = 4_350_000
 
 
 def build_english_dictionary() -> bytes:

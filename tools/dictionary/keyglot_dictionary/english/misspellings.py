@@ -24,7 +24,8 @@ class MisspellingDetector:
 
     def is_misspelling(self, word: str, frequency: float) -> bool:
         """Return whether typical slips in much more frequent correct text explain `word`."""
-        if _EMPHASIS.search(word):
+        is_dropped_g = word.endswith("in") and f"{word}g" in self._frequencies
+        if is_dropped_g or _EMPHASIS.search(word):
             return False
         source_frequencies = [self._frequencies.get(other, 0) for other in _generate_edits(word)]
         if len(word) >= _MIN_SKELETON_LENGTH:

@@ -1,6 +1,5 @@
 """Selects the English words, their display forms and their frequencies."""
 
-import math
 import re
 from collections.abc import Mapping
 from dataclasses import dataclass
@@ -18,7 +17,7 @@ _MAX_WORD_COUNT = 100_000
 _SPOKEN_SHARE = 0.5
 # SCOWL sizes up to this one hold the words of an ordinary desk dictionary.
 _COMMON_SIZE = 50
-_EVERYDAY_SIZE = 35
+_ORDINARY_SIZE = 60
 _RARE_SIZE = 70
 _MIN_COMMON_FREQUENCY = 2e-8
 _MIN_FREQUENCY = 2e-9
@@ -31,9 +30,11 @@ _FRAGMENT_DISCOUNT = 0.1
 _MIN_CONTRACTION_RATIO = 3
 # Model-labelled. The sources underrate these in chat, or list them only in capitals.
 _CHAT_WORDS = frozenset(
-    {"asap", "bc", "bday", "brb", "btw", "cuz", "fr", "fyi", "imo", "k", "lol", "np", "ok"}
-    | {"omg", "omw", "pls", "plz", "pm", "r", "rn", "tho", "thx", "ttyl", "ty", "u", "ur", "xx"}
+    {"asap", "bc", "bday", "brb", "bros", "btw", "cuz", "da", "dat", "ew", "fr", "fyi", "imo"}
+    | {"k", "lol", "meta", "np", "ok", "omg", "omw", "pls", "plz", "pm", "r", "rn", "tho", "thx"}
+    | {"ttyl", "ty", "u", "ur", "xo", "xx"}
 )
+_CAPITALIZED_SHORT_WORDS = frozenset({"dr", "i", "jr", "mr"})
 _MIN_CHAT_FREQUENCY = 1e-5
 
 
@@ -125,17 +126,11 @@ def _get_rank_penalty(word: str, spellings: Mapping[str, list[Spelling]]) -> int
 
 def _select_display_form(word: str, spellings: Mapping[str, list[Spelling]]) -> str:
     """Capitalize only when no ordinary lower-case word has the same letters."""
-    if word == "i":
-        return "I"
-    if len(word) == 1 or word in _CHAT_WORDS:
-        return word
+    if word in _CAPITALIZED_SHORT_WORDS:
+        return word.capitalize()
     variants = spellings.get(word, [])
-    lower_sizes = [variant.size for variant in variants if variant.text == word]
-    if not variants or min(lower_sizes, default=math.inf) <= _get_max_lower_case_size(word):
+    if not variants or len(word) == 1 or word in _CHAT_WORDS:
         return word
-    return variants[0].text
-
-
-def _get_max_lower_case_size(word: str) -> int:
-    """Short words are often abbreviations, which any lower-case listing should protect."""
-    return _RARE_SIZE if len(word) <= _MAX_FRAGMENT_LENGTH else _EVERYDAY_SIZE
+    has_lower_case = any(other.text == word and other.size <= _ORDINARY_SIZE for other in variants)
+    is_chemical_symbol = len(word) == _MAX_FRAGMENT_LENGTH and variants[0].text.istitle()
+    return word if has_lower_case or is_chemical_symbol else variants[0].text
