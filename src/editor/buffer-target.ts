@@ -37,15 +37,24 @@ export function createBufferTarget(
     };
   }
 
-  function replace(expectedText: string, insertedText: string): void {
+  function replaceAround(
+    before: string,
+    after: string,
+    insertedText: string,
+  ): void {
     const { text, cursor } = state.getState();
-    const head = text.slice(0, cursor - expectedText.length) + insertedText;
-    setState(head + text.slice(cursor), head.length);
+    const head = text.slice(0, cursor - before.length) + insertedText;
+    setState(head + text.slice(cursor + after.length), head.length);
+  }
+
+  function replace(expectedText: string, insertedText: string): void {
+    replaceAround(expectedText, '', insertedText);
   }
 
   return {
     getContext,
     replace,
+    replaceAround,
     insert: text => replace('', text),
     remove: expectedText => replace(expectedText, ''),
     sendDelete: () => replace(getBackspaceUnit(getContext().before), ''),

@@ -18,6 +18,9 @@ test.each<[CapitalizationMode, string, boolean]>([
   ['sentences', 'Hello, ', false],
   ['sentences', 'Hola, ¿', false],
   ['sentences', 'e.g. ', false],
+  ['sentences', 'milk etc. ', false],
+  ['sentences', 'us vs. ', false],
+  ['sentences', 'Yes; ', false],
   ['sentences', 'well... ', false],
   ['words', 'Ana ', true],
   ['words', 'An', false],
@@ -32,7 +35,7 @@ test.each<[CapitalizationMode, string, boolean]>([
     isReliable: true,
   };
 
-  expect(isCapitalDue(mode, context)).toBe(expected);
+  expect(isCapitalDue(mode, context, 'en')).toBe(expected);
 });
 
 test('capitalises the first letter again after it was deleted', async () => {
@@ -68,4 +71,15 @@ test('stops capitalising as soon as the setting is turned off', async () => {
   await type('h');
 
   expect(field.getText()).toBe('h');
+});
+
+test('capitalises the letter after a Greek question mark', async () => {
+  const { field, type } = await startTestKeyboard({
+    text: 'Τι κάνεις; ',
+    settings: { typingLanguages: ['el'] },
+  });
+
+  await type('κ');
+
+  expect(field.getText()).toBe('Τι κάνεις; Κ');
 });

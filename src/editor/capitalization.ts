@@ -1,15 +1,31 @@
+import type { TypingLanguageCode } from '../languages/language-table';
 import type { CapitalizationMode } from './field-traits';
 import type { CursorContext } from './text-target';
 import { dropSuffix, getTrailingToken, isAtTokenStart } from './words';
 
 const SENTENCE_END = /[.!?][)\]"'”’»]*$/;
-/** An ellipsis, or an abbreviation with inner full stops such as `e.g.`. */
-const NO_SENTENCE_END = /\.\.$|^\(?(\p{L}\.){2,}$/u;
+const GREEK_QUESTION_MARK = ';';
+const ELLIPSIS = '..';
+/** One with inner full stops, such as `e.g.`, or a common one that a capital seldom follows. */
+const ABBREVIATION =
+  /^\(?((\p{L}\.){2,}|(approx|aprox|bzw|ca|etc|evtl|ggf|incl|inkl|usw|vs)\.)$/iu;
+
+function endsSentence(token: string, language: TypingLanguageCode): boolean {
+  if (language === 'el' && token.endsWith(GREEK_QUESTION_MARK)) {
+    return true;
+  }
+  return (
+    SENTENCE_END.test(token) &&
+    !token.endsWith(ELLIPSIS) &&
+    !ABBREVIATION.test(token)
+  );
+}
 
 /** Whether the next letter should be a capital. */
 export function isCapitalDue(
   mode: CapitalizationMode,
   { before, isTruncated }: CursorContext,
+  language: TypingLanguageCode,
 ): boolean {
   if (mode === 'none' || mode === 'characters') {
     return mode === 'characters';
@@ -25,8 +41,5 @@ export function isCapitalDue(
   if (mode === 'words' || head.includes('\n', previousText.length)) {
     return true;
   }
-  const previousToken = getTrailingToken(previousText);
-  return (
-    SENTENCE_END.test(previousToken) && !NO_SENTENCE_END.test(previousToken)
-  );
+  return endsSentence(getTrailingToken(previousText), language);
 }

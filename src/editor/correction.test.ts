@@ -1,14 +1,16 @@
+import { FIELD_TYPES } from '../../dev/stand-ins/field-types';
 import {
   hideTestKeyboards,
   startTestKeyboard,
 } from '../../dev/testing/test-keyboard';
+import { INPUT_CLASS, INPUT_FLAG, INPUT_VARIATION } from './input-type';
 
 afterEach(hideTestKeyboards);
 
 afterEach(() => jest.useRealTimers());
 
 describe('autocorrect', () => {
-  test.each([' ', ',', '?', '.', '\n'])(
+  test.each([' ', ',', '?', '.', ']', '\n'])(
     'corrects a word that %j ends',
     async terminator => {
       const { field, type } = await startTestKeyboard({ text: 'See you ' });
@@ -18,6 +20,37 @@ describe('autocorrect', () => {
       expect(field.getText()).toBe(`See you tomorrow${terminator}`);
     },
   );
+
+  test.each(['Well...', 'Well—', 'Yes 😂'])(
+    'corrects a word that follows %j without a space',
+    async text => {
+      const { field, type } = await startTestKeyboard({ text });
+
+      await type('tomorow ');
+
+      expect(field.getText()).toBe(`${text}tomorrow `);
+    },
+  );
+
+  test.each([
+    ['a name', INPUT_VARIATION.personName, 'teh '],
+    ['a postal address', INPUT_VARIATION.postalAddress, 'teh '],
+    ['a list filter', INPUT_VARIATION.filter, 'teh '],
+    ['completions of its own', INPUT_FLAG.autoComplete, 'teh '],
+    ['web text without corrections', INPUT_VARIATION.webText, 'teh '],
+    ['web text', INPUT_VARIATION.webText + INPUT_FLAG.autoCorrect, 'the '],
+  ])('follows a field for %s', async (_name, inputType, expected) => {
+    const { field, type } = await startTestKeyboard({
+      attributes: {
+        ...FIELD_TYPES.search,
+        inputType: INPUT_CLASS.text + inputType,
+      },
+    });
+
+    await type('teh ');
+
+    expect(field.getText()).toBe(expected);
+  });
 
   test('marks the pending correction and offers the typed word', async () => {
     const { editor, type } = await startTestKeyboard({ text: 'See you ' });
@@ -58,6 +91,20 @@ describe('autocorrect', () => {
 
     expect(field.getText()).toBe('See you tomorow or tomorow ');
   });
+
+  test.each([
+    ['deleted', 'i ⌫⌫so i ', 'Well so I '],
+    ['continued', 'i ⌫f i ', 'Well if I '],
+  ])(
+    'still applies after the reverted word was %s',
+    async (_name, keyText, expected) => {
+      const { field, type } = await startTestKeyboard({ text: 'Well ' });
+
+      await type(keyText);
+
+      expect(field.getText()).toBe(expected);
+    },
+  );
 
   test('is not reverted once another letter was typed', async () => {
     const { field, type } = await startTestKeyboard({ text: 'See you ' });
@@ -140,90 +187,6 @@ describe('autocorrect', () => {
     await type('teh ');
 
     expect(field.getText()).toBe('Teh ');
-  });
-});
-
-describe('suggestions', () => {
-  test('are computed only after the key is committed', async () => {
-    const { field, keys, listSuggestions } = await startTestKeyboard();
-    const previousSuggestions = listSuggestions();
-
-    keys.tap('w');
-
-    expect([field.getText(), listSuggestions()]).toEqual([
-      'W',
-      previousSuggestions,
-    ]);
-  });
-
-  test('replace the word and add a space', async () => {
-    const { field, type, acceptSuggestion } = await startTestKeyboard();
-    await type('see you tomo');
-
-    await acceptSuggestion('tomorrow');
-
-    expect(field.getText()).toBe('See you tomorrow ');
-  });
-
-  test.each([
-    ['punctuation takes the place of', '!', 'Thank you!'],
-    ['Space does not double', ' ', 'Thank you '],
-  ])('add a space that %s', async (_name, key, expected) => {
-    const { field, type, acceptSuggestion } = await startTestKeyboard({
-      text: 'Thank ',
-    });
-    await acceptSuggestion('you');
-
-    await type(key);
-
-    expect(field.getText()).toBe(expected);
-  });
-
-  test('keep the typed word when it is chosen', async () => {
-    const { field, type, acceptSuggestion } = await startTestKeyboard({
-      text: 'See you ',
-    });
-    await type('tomorow');
-
-    await acceptSuggestion('tomorow');
-
-    expect(field.getText()).toBe('See you tomorow ');
-  });
-
-  test('offer no next word when prediction is off', async () => {
-    const { listSuggestions } = await startTestKeyboard({
-      text: 'Thank ',
-      settings: { prediction: false },
-    });
-
-    expect(listSuggestions()).toEqual([]);
-  });
-
-  test('offer nothing for a word with a digit', async () => {
-    const { listSuggestions } = await startTestKeyboard({ text: 'Around 7pm' });
-
-    expect(listSuggestions()).toEqual([]);
-  });
-
-  test('offer the emoji that a word names', async () => {
-    const { type, listSuggestions } = await startTestKeyboard();
-
-    await type('pizza');
-
-    expect(listSuggestions()).toContain('🍕');
-  });
-
-  test('drop a forgotten word after a restart', async () => {
-    const first = await startTestKeyboard();
-    await first.core.vocabulary.forgetWord('TV');
-    const { field, type } = await startTestKeyboard({
-      text: 'on ',
-      phoneOptions: { files: first.phone.files },
-    });
-
-    await type('tv ');
-
-    expect(field.getText()).toBe('on tv ');
   });
 });
 

@@ -7,7 +7,7 @@ import { type BufferTarget, createBufferTarget } from './buffer-target';
 import { isCapitalDue } from './capitalization';
 import { getBufferTraits, getHostTraits } from './field-traits';
 import { createHostTarget } from './host-target';
-import type { InputState } from './input-state';
+import type { InputState, ShiftState } from './input-state';
 import { learnText } from './learning';
 import { setIfChanged } from './set-if-changed';
 import { createSuggester, type Suggestion } from './suggestions';
@@ -25,6 +25,8 @@ export interface EditorController extends PanelEditor {
   /** Best first. Updated after the call that made an edit has returned. */
   suggestions: ReadonlyStore<readonly Suggestion[]>;
   typeText(text: string, tap?: KeyPoint | null): void;
+  /** Suggestions take the letter case of the shift key. */
+  setShift(shift: ShiftState): void;
   pressEnter(): void;
   moveCursor(direction: -1 | 1): void;
   /** The text that `deleteWords(wordCount)` would delete. */
@@ -48,6 +50,7 @@ export function createEditorController(core: Core): EditorController {
   let bufferTarget: BufferTarget | null = null;
   const input = createStore(resolveInput);
   let session = createSession();
+  let shift: ShiftState = 'off';
   let isUpdateScheduled = false;
 
   function getTarget() {
@@ -84,7 +87,7 @@ export function createEditorController(core: Core): EditorController {
       target: getTarget(),
       language: sessionInput.language,
       isProse: sessionInput.traits.isProse,
-      findCorrection: suggester.findCorrection,
+      findCorrection: word => suggester.findCorrection(word, sessionInput),
       rejectCorrection: suggester.rejectCorrection,
       learnText: (...use) => learnText(core, sessionInput, ...use),
     });
@@ -92,24 +95,24 @@ export function createEditorController(core: Core): EditorController {
 
   function updateSuggestions(): void {
     isUpdateScheduled = false;
-    suggester.update(
-      session.getCurrentWord(),
-      input.getState().language,
-      isAutoShifted.getState(),
-    );
+    suggester.update(session.getCurrentWord(), input.getState(), shift);
   }
 
-  /** The next key needs the shift state at once; suggestions wait until this key is handled. */
-  function publishContext(): void {
-    const { capitalization } = input.getState().traits;
-    isAutoShifted.setState(
-      settings.getState().autoCap &&
-        isCapitalDue(capitalization, getTarget().getContext()),
-    );
+  function scheduleSuggestions(): void {
     if (!isUpdateScheduled) {
       isUpdateScheduled = true;
       Promise.resolve().then(updateSuggestions);
     }
+  }
+
+  /** The next key needs the shift state at once; suggestions wait until this key is handled. */
+  function publishContext(): void {
+    const { traits, language } = input.getState();
+    isAutoShifted.setState(
+      settings.getState().autoCap &&
+        isCapitalDue(traits.capitalization, getTarget().getContext(), language),
+    );
+    scheduleSuggestions();
   }
 
   function notifyHostEdit(origin: EditOrigin): void {
@@ -234,10 +237,13 @@ export function createEditorController(core: Core): EditorController {
       if (text === '') {
         session.deleteBackward();
       } else {
-        getTarget().remove(text);
-        session.reset();
+        session.deleteText(text);
       }
       finishEdit();
+    },
+    setShift(nextShift) {
+      shift = nextShift;
+      scheduleSuggestions();
     },
     moveCursor(direction) {
       getTarget().moveCursor(direction);

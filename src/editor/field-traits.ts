@@ -44,9 +44,10 @@ export interface FieldTraits {
   enterAction: EnterAction;
   capitalization: CapitalizationMode;
   isPassword: boolean;
-
-  /** Suggestions, corrections and punctuation shortcuts apply. */
+  /** Suggestions and punctuation shortcuts apply. */
   isProse: boolean;
+  /** False where suggestions are only offered, as in a field for a name. */
+  allowsCorrection: boolean;
   /** Nothing typed here is learned. */
   isProtected: boolean;
   /** The content is usually ASCII, so typing starts on a Latin layout. */
@@ -106,13 +107,30 @@ function getCapitalization({ inputType }: EditorInfo): CapitalizationMode {
   return inputType & INPUT_FLAG.capSentences ? 'sentences' : 'none';
 }
 
+function allowsCorrection({ inputType }: EditorInfo): boolean {
+  switch (inputType & INPUT_VARIATION.mask) {
+    case INPUT_VARIATION.personName:
+    case INPUT_VARIATION.postalAddress:
+    case INPUT_VARIATION.filter:
+      return false;
+    case INPUT_VARIATION.webText:
+      // A browser omits the flag for `autocorrect="off"`. Most apps omit it without meaning to.
+      return (inputType & INPUT_FLAG.autoCorrect) !== 0;
+    default:
+      return (
+        (inputType & INPUT_FLAG.autoComplete) === 0 ||
+        (inputType & (INPUT_FLAG.autoCorrect | INPUT_FLAG.multiLine)) !== 0
+      );
+  }
+}
+
 const UNBOUND_TRAITS: FieldTraits = {
   kind: 'text',
   enterAction: { name: 'enter' },
   capitalization: 'none',
   isPassword: false,
-
   isProse: false,
+  allowsCorrection: true,
   isProtected: false,
   prefersLatin: false,
 };
@@ -130,6 +148,7 @@ export function getHostTraits(info: EditorInfo | null): FieldTraits {
     capitalization: isPlainText ? getCapitalization(info) : 'none',
     isPassword,
     isProse: isPlainText && !(info.inputType & INPUT_FLAG.noSuggestions),
+    allowsCorrection: allowsCorrection(info),
     isProtected: isProtectedField(info),
     prefersLatin: !isPlainText,
   };

@@ -199,6 +199,22 @@ export function createHostTarget(
     }
   }
 
+  async function replaceAroundCursor(
+    expected: SurroundingText,
+    text: string,
+  ): Promise<boolean> {
+    const result = editor.replaceAroundCursor(editorId, expected, text);
+    predictEdit(expected.before, text, expected.after);
+    const isReplaced = await result;
+    if (isReplaced) {
+      readContext();
+    } else {
+      cursor = null;
+      discardPrediction();
+    }
+    return isReplaced;
+  }
+
   const unsubscribe = editor.onSelectionUpdate(update => {
     if (update.editorId === editorId) {
       handleSelectionUpdate(update);
@@ -226,18 +242,9 @@ export function createHostTarget(
       editor.deleteBeforeCursor(editorId, expectedText);
       predictEdit(expectedText, '');
     },
-    replaceAroundCursor(expected, text) {
-      const result = editor.replaceAroundCursor(editorId, expected, text);
-      predictEdit(expected.before, text, expected.after);
-      return result.then(isReplaced => {
-        if (isReplaced) {
-          readContext();
-        } else {
-          cursor = null;
-          discardPrediction();
-        }
-        return isReplaced;
-      });
+    replaceAroundCursor,
+    replaceAround(before, after, text) {
+      replaceAroundCursor({ before, selected: '', after }, text);
     },
     dispose() {
       isDisposed = true;

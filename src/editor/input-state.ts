@@ -6,3 +6,5 @@ export interface InputState {
   traits: FieldTraits;
   language: TypingLanguageCode;
 }
+
+export type ShiftState = 'off' | 'on' | 'locked';

@@ -135,3 +135,43 @@ test('does not record pasted text', async () => {
 
   expect(listRecordedWords()).toEqual([]);
 });
+
+test('does not record a word that a swipe deletes', async () => {
+  const { editor, type, hideKeyboard, listRecordedWords } =
+    await startRecording();
+  await type('blorvex ');
+
+  editor.deleteWords(1);
+  hideKeyboard();
+
+  expect(listRecordedWords()).toEqual([]);
+});
+
+test('does not record a suggestion that is accepted inside a link', async () => {
+  const { type, acceptSuggestion, hideKeyboard, listRecordedWords } =
+    await startRecording({ text: 'example.org/' });
+  await type('meeti');
+
+  await acceptSuggestion('meeting');
+  hideKeyboard();
+
+  expect(listRecordedWords()).toEqual([]);
+});
+
+test('does not suggest a word in capitals after a message in capitals', async () => {
+  const { core, type, listSuggestions } = await startTestKeyboard();
+  core.vocabulary.recordUse({
+    word: 'AMAZING',
+    previousWord: null,
+    source: 'typed',
+  });
+  core.vocabulary.recordUse({
+    word: 'AMAZING',
+    previousWord: 'SO',
+    source: 'typed',
+  });
+
+  await type('so amaz');
+
+  expect(listSuggestions()).toContain('amazing');
+});

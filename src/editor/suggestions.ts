@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core/core';
 import { findEmojiForWord } from '../emoji/find-emoji-for-word';
-import { capitalizeWord } from '../languages/casing';
+import { toAllCaps } from '../languages/casing';
 import type { TypingLanguageCode } from '../languages/language-table';
 import { getScript } from '../languages/scripts';
+import { applyLetterCase } from '../prediction/letter-case';
 import { createPredictor } from '../prediction/predictor';
 import type {
   KeyPoint,
@@ -11,8 +12,9 @@ import type {
   PredictionInput,
   Predictor,
 } from '../prediction/types';
+import type { CurrentWord } from './current-word';
+import type { InputState, ShiftState } from './input-state';
 import { setIfChanged } from './set-if-changed';
-import type { CurrentWord } from './typing-session';
 import { hasDigit, isAtTokenStart } from './words';
 
 export interface Suggestion {
@@ -24,6 +26,20 @@ export interface Suggestion {
 const CANDIDATE_COUNT = 3;
 
 const NO_PREDICTION: Prediction = { candidates: [], correction: null };
+
+/** Gives a suggestion the case that typing it would have. */
+function applyShift(
+  { text, kind }: Suggestion,
+  shift: ShiftState,
+  language: TypingLanguageCode,
+): Suggestion {
+  if (shift === 'locked' && (kind === 'nextWord' || kind === 'candidate')) {
+    return { text: toAllCaps(text, language), kind };
+  }
+  return shift === 'on' && kind === 'nextWord'
+    ? { text: applyLetterCase(text, 'capitalized', language), kind }
+    : { text, kind };
+}
 
 /** Applies the user's settings and rejections to the predictor, which it creates on first use. */
 export function createSuggester({ services, settings, vocabulary }: Core) {
@@ -50,24 +66,32 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
     return cached.prediction;
   }
 
-  function findCorrection(input: PredictionInput): string | null {
+  function findCorrection(
+    word: CurrentWord,
+    { traits }: InputState,
+  ): string | null {
     return settings.getState().autoCorrect &&
-      !rejectedWords.has(input.typed.toLowerCase())
-      ? predict(input).correction
+      traits.allowsCorrection &&
+      word.isOwnWord &&
+      !word.isReverted &&
+      !rejectedWords.has(word.typed.toLowerCase())
+      ? predict(word).correction
       : null;
   }
 
-  function listNextWords(word: CurrentWord): string[] {
+  function listNextWords(word: CurrentWord): Suggestion[] {
     return settings.getState().prediction && isAtTokenStart(word.context)
-      ? predict(word).candidates.slice(0, CANDIDATE_COUNT)
+      ? predict(word)
+          .candidates.slice(0, CANDIDATE_COUNT)
+          .map(text => ({ text, kind: 'nextWord' }))
       : [];
   }
 
   function listReplacements(
     word: CurrentWord,
-    language: TypingLanguageCode,
+    input: InputState,
   ): Suggestion[] {
-    const correction = word.isOwnWord ? findCorrection(word) : null;
+    const correction = findCorrection(word, input);
     const items = predict(word)
       .candidates.filter(text => text !== correction)
       .map((text): Suggestion => ({ text, kind: 'candidate' }));
@@ -77,7 +101,7 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
         { text: word.typed, kind: 'typed' },
       );
     }
-    const emoji = findEmojiForWord(word.typed, language);
+    const emoji = findEmojiForWord(word.typed, input.language);
     return [
       ...items.slice(0, CANDIDATE_COUNT),
       ...(emoji ? [{ text: emoji, kind: 'emoji' } as const] : []),
@@ -86,8 +110,8 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
 
   function update(
     word: CurrentWord | null,
-    language: TypingLanguageCode,
-    isCapitalized: boolean,
+    input: InputState,
+    shift: ShiftState,
   ): void {
     // Before `load`, even the emoji table must stay unevaluated.
     if (predictor === null) {
@@ -95,14 +119,14 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
     }
     let items: Suggestion[] = [];
     if (word?.typed === '') {
-      items = listNextWords(word).map(text => ({
-        text: isCapitalized ? capitalizeWord(text, language) : text,
-        kind: 'nextWord',
-      }));
+      items = listNextWords(word);
     } else if (word && !hasDigit(word.typed)) {
-      items = listReplacements(word, language);
+      items = listReplacements(word, input);
     }
-    setIfChanged(suggestions, items);
+    setIfChanged(
+      suggestions,
+      items.map(item => applyShift(item, shift, input.language)),
+    );
   }
 
   function clearCache(): void {

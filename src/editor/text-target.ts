@@ -18,6 +18,8 @@ export interface TextTarget {
   insert(text: string): void;
   /** Replaces `expectedText` before the cursor; inserts `fallbackText` when it is not there. */
   replace(expectedText: string, text: string, fallbackText: string): void;
+  /** Replaces `before` and `after` around the cursor; changes nothing when they are not there. */
+  replaceAround(before: string, after: string, text: string): void;
   /** Deletes `expectedText` before the cursor. */
   remove(expectedText: string): void;
   /** Lets the target decide what one backspace deletes. */

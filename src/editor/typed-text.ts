@@ -8,6 +8,8 @@ import { dropSuffix } from './words';
 export interface TypedText {
   text: string;
   taps: readonly (KeyPoint | null)[];
+  /** True from the backspace that restored this text until the next edit of it. */
+  isReverted?: boolean;
 }
 
 export function withoutTaps(text: string): TypedText {
@@ -63,7 +65,11 @@ export function deleteTypedText(
   typed: TypedText,
 ): TypedText {
   if (composer && typed.text !== '') {
-    return recompose(target, typed.text, composer.removeInput(typed.text), '');
+    const nextText = composer.removeInput(typed.text);
+    const nextTyped = recompose(target, typed.text, nextText, '');
+    const isOpen =
+      composer.reopensText || nextText.length === typed.text.length;
+    return isOpen ? nextTyped : NO_TYPED_TEXT;
   }
   const { before, hasSelection, isReliable, isTruncated } = target.getContext();
   const unit = getBackspaceUnit(before);

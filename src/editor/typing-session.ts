@@ -1,49 +1,31 @@
 import type { TypingLanguageCode } from '../languages/language-table';
 import { getLetterLayout } from '../languages/letter-layouts';
 import { usesSpaces } from '../languages/scripts';
-import type {
-  KeyPoint,
-  PredictionInput,
-  WordSource,
-} from '../prediction/types';
+import type { KeyPoint, WordSource } from '../prediction/types';
+import { type CurrentWord, findCurrentWord } from './current-word';
+import {
+  acceptsFullStop,
+  continuesAddress,
+  isClosingPunctuation,
+  isWordTerminator,
+  replacesAutomaticSpace,
+} from './punctuation';
 import type { TextTarget } from './text-target';
-import {
-  appendTypedText,
-  deleteTypedText,
-  NO_TYPED_TEXT,
-  withoutTaps,
-} from './typed-text';
-import {
-  dropSuffix,
-  getTrailingWord,
-  isAtTokenStart,
-  isPlainWord,
-  startsWithWordCharacter,
-} from './words';
+import { appendTypedText, deleteTypedText, NO_TYPED_TEXT } from './typed-text';
+import { canStartWord, dropSuffix, getTrailingWord } from './words';
 
 const DOUBLE_SPACE_TIMEOUT_MS = 1000;
-const WORD_TERMINATORS = ' \n.,!?;:)"”»،؛؟۔।';
-/** Terminators that also occur inside addresses, such as `jo.li` and `https://`. */
-const ADDRESS_SEPARATORS = '.:';
-const ADDRESS_CHARACTER = /[\p{L}\p{N}/@_-]/u;
-const SPACE_AFTER_WORD = /[^\s.,!?;:،؛؟۔।¿¡(-] $/;
 
 export interface TypingSessionOptions {
   target: TextTarget;
   language: TypingLanguageCode;
   /** Corrections, learning and punctuation shortcuts apply. */
   isProse: boolean;
-  findCorrection(input: PredictionInput): string | null;
+  findCorrection(word: CurrentWord): string | null;
   /** The user chose `typed` over its correction. */
   rejectCorrection(typed: string): void;
   /** The user has kept `text`, which follows `context`. */
   learnText(text: string, context: string, source: WordSource): void;
-}
-
-/** The word before the cursor. */
-export interface CurrentWord extends PredictionInput {
-  /** True for a plain word typed here from its first letter. No other is corrected or learned. */
-  isOwnWord: boolean;
 }
 
 /** A word that the previous key ended. The next key may still revert it or join it to an address. */
@@ -65,26 +47,8 @@ export function createTypingSession(options: TypingSessionOptions) {
   let openWord: CurrentWord | null = null;
   let lastSpaceTime = -Infinity;
 
-  /** Null where a word cannot be replaced: unknown text, a selection, or inside a word. */
   function getCurrentWord(): CurrentWord | null {
-    const { before, after, hasSelection, isReliable } = target.getContext();
-    if (
-      !isProse ||
-      !isReliable ||
-      hasSelection ||
-      startsWithWordCharacter(after)
-    ) {
-      return null;
-    }
-    const word = getTrailingWord(before);
-    const context = dropSuffix(before, word.length);
-    const isTyped = word === typed.text;
-    return {
-      context,
-      typed: word,
-      taps: (isTyped ? typed : withoutTaps(word)).taps,
-      isOwnWord: isTyped && isPlainWord(word) && isAtTokenStart(context),
-    };
+    return isProse ? findCurrentWord(target.getContext(), typed) : null;
   }
 
   /** Learns the finished word, now that the user has moved on from it. */
@@ -92,7 +56,10 @@ export function createTypingSession(options: TypingSessionOptions) {
     if (finishedWord !== null) {
       const { word, text, source } = finishedWord;
       finishedWord = null;
-      options.learnText(text, word.context, source);
+      // A suggestion can also be accepted inside an address.
+      if (canStartWord(word.context)) {
+        options.learnText(text, word.context, source);
+      }
     }
   }
 
@@ -105,16 +72,17 @@ export function createTypingSession(options: TypingSessionOptions) {
   }
 
   function typeSeparator(terminator: string): void {
-    const word = WORD_TERMINATORS.includes(terminator)
-      ? getCurrentWord()
-      : null;
-    const correction = word?.isOwnWord ? options.findCorrection(word) : null;
+    const word = isWordTerminator(terminator) ? getCurrentWord() : null;
+    const correction = word && options.findCorrection(word);
     if (correction === null) {
       target.insert(terminator);
     } else {
       target.replace(typed.text, correction + terminator, terminator);
     }
     reset();
+    if (word?.isReverted) {
+      options.rejectCorrection(word.typed);
+    }
     if (word?.isOwnWord) {
       const text = correction ?? word.typed;
       finishedWord = { word, text, terminator, source: 'typed' };
@@ -125,8 +93,7 @@ export function createTypingSession(options: TypingSessionOptions) {
   function joinAddress(input: string): void {
     if (
       finishedWord?.source === 'typed' &&
-      ADDRESS_SEPARATORS.includes(finishedWord.terminator) &&
-      ADDRESS_CHARACTER.test(input)
+      continuesAddress(finishedWord.terminator, input)
     ) {
       const { word, text, terminator } = finishedWord;
       finishedWord = null;
@@ -142,11 +109,6 @@ export function createTypingSession(options: TypingSessionOptions) {
     );
   }
 
-  function isTightPunctuation(input: string): boolean {
-    // French sets a space before `!` and `?`.
-    return (language === 'fr' ? '.,' : '.,!?،؟۔।').includes(input);
-  }
-
   function isDoubleSpace(): boolean {
     const { before, isReliable } = target.getContext();
     return (
@@ -154,7 +116,7 @@ export function createTypingSession(options: TypingSessionOptions) {
       isReliable &&
       usesSpaces(language) &&
       Date.now() - lastSpaceTime <= DOUBLE_SPACE_TIMEOUT_MS &&
-      SPACE_AFTER_WORD.test(before.slice(-2))
+      acceptsFullStop(before)
     );
   }
 
@@ -170,7 +132,10 @@ export function createTypingSession(options: TypingSessionOptions) {
       reset();
     } else if (input === ' ' && isAfterAutomaticSpace()) {
       reset();
-    } else if (isTightPunctuation(input) && isAfterAutomaticSpace()) {
+    } else if (
+      isAfterAutomaticSpace() &&
+      replacesAutomaticSpace(input, target.getContext().before, language)
+    ) {
       target.replace(' ', input, input);
       reset();
     } else {
@@ -189,13 +154,26 @@ export function createTypingSession(options: TypingSessionOptions) {
         target.remove(terminator);
       } else {
         target.replace(text + terminator, word.typed, '');
-        options.rejectCorrection(word.typed);
       }
-      typed = { text: word.typed, taps: word.taps };
+      typed =
+        composer?.reopensText === false
+          ? NO_TYPED_TEXT
+          : {
+              text: word.typed,
+              taps: word.taps,
+              isReverted: text !== word.typed,
+            };
     } else {
       typed = deleteTypedText(target, composer, typed);
     }
     openWord = getCurrentWord();
+  }
+
+  /** Deletes `text` before the cursor. A word that goes with it is not learned. */
+  function deleteText(text: string): void {
+    finishedWord = null;
+    target.remove(text);
+    reset();
   }
 
   /** Replaces the current word with `text` and a space. */
@@ -204,10 +182,16 @@ export function createTypingSession(options: TypingSessionOptions) {
     if (word === null) {
       return;
     }
-    const isSpaceNext = target.getContext().after.startsWith(' ');
-    const terminator = usesSpaces(language) && !isSpaceNext ? ' ' : '';
+    const { after } = target.getContext();
+    const nextCharacter = after.charAt(word.afterCursor.length);
+    const isSeparated =
+      nextCharacter === ' ' || isClosingPunctuation(nextCharacter);
+    const terminator = usesSpaces(language) && !isSeparated ? ' ' : '';
     if (word.typed === '') {
       target.insert(text + terminator);
+    } else if (word.afterCursor !== '') {
+      const before = dropSuffix(word.typed, word.afterCursor.length);
+      target.replaceAround(before, word.afterCursor, text + terminator);
     } else {
       target.replace(word.typed, text + terminator, '');
     }
@@ -230,6 +214,7 @@ export function createTypingSession(options: TypingSessionOptions) {
     getCurrentWord,
     typeText,
     deleteBackward,
+    deleteText,
     acceptCandidate,
     finishMessage,
     reset,

@@ -6,6 +6,8 @@ const DIGIT = /\p{N}/u;
 const WHITESPACE = /\s/;
 const APOSTROPHES = "'’";
 const OPENING_PUNCTUATION = /^[¿¡([{"'“‘„«‹]*$/;
+/** An ellipsis, a dash, or the last unit of an emoji. */
+const PROSE_SEPARATOR = /(\.\.|[…–—\ufe0f\udc00-\udfff])$/;
 
 /** The length of the longest suffix of `text` whose units all pass `isIncluded`. */
 function measureSuffix(
@@ -28,8 +30,13 @@ export function dropSuffix(text: string, length: number): string {
   return text.slice(0, Math.max(0, text.length - length));
 }
 
-export function startsWithWordCharacter(text: string): boolean {
-  return text !== '' && isWordUnit(text[0]);
+/** The word characters that `text` starts with, without a closing quotation mark. */
+export function getLeadingWord(text: string): string {
+  let end = 0;
+  while (end < text.length && isWordUnit(text[end])) {
+    end += 1;
+  }
+  return text.slice(0, end).replace(/['’]+$/, '');
 }
 
 /** The word that `text` ends with, without an opening quotation mark. */
@@ -50,6 +57,11 @@ export function getTrailingToken(text: string): string {
 /** True when a word typed after `text` starts a token, so it is no part of an address or a tag. */
 export function isAtTokenStart(text: string): boolean {
   return OPENING_PUNCTUATION.test(getTrailingToken(text));
+}
+
+/** Like `isAtTokenStart`, and also true after a mark that no address contains. */
+export function canStartWord(text: string): boolean {
+  return isAtTokenStart(text) || PROSE_SEPARATOR.test(text.slice(-2));
 }
 
 export function hasDigit(word: string): boolean {

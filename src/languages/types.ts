@@ -13,6 +13,8 @@ export interface Composer {
   appendInput(word: string, input: string): string;
   /** Returns `word` after one backspace. */
   removeInput(word: string): string;
+  /** False when a character that backspace returns to is complete: it goes whole and takes no input. */
+  reopensText: boolean;
 }
 
 /** The letter keys of a language. The keyboard adds shift, backspace and the bottom row. */

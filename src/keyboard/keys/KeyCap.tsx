@@ -14,12 +14,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from '../../components/Icon';
 import type { EnterAction } from '../../editor/field-traits';
+import type { ShiftState } from '../../editor/input-state';
 import { useTheme } from '../../theme/ThemeProvider';
 import { toDisplayText } from './key-labels';
 import type { KeyAppearance } from './key-styles';
 import type { CharacterKey, KeyContent } from './key-types';
 import { KeyLabel } from './KeyLabel';
-import type { ShiftState } from './keypad';
 
 const ICON_SIZE = 21;
 

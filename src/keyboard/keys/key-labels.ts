@@ -1,7 +1,7 @@
 import type { EnterAction } from '../../editor/field-traits';
+import type { ShiftState } from '../../editor/input-state';
 import { t } from '../../i18n';
 import type { KeyContent } from './key-types';
-import type { ShiftState } from './keypad';
 
 const LEADING_MARK = /^\p{M}/u;
 

@@ -1,8 +1,8 @@
 import type { ViewStyle } from 'react-native';
 import type { EnterAction } from '../../editor/field-traits';
+import type { ShiftState } from '../../editor/input-state';
 import { clamp } from './key-geometry';
 import type { Key, KeyLayout, Size } from './key-types';
-import type { ShiftState } from './keypad';
 
 const LOW_ROW_HEIGHT = 42;
 const MIN_FONT_SIZE = 15;

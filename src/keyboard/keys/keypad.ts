@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../../core/core';
 import type { EditorController } from '../../editor/editor-controller';
+import type { ShiftState } from '../../editor/input-state';
 import { toUpperCase } from '../../languages/casing';
 import { getLetterLayout } from '../../languages/letter-layouts';
 import { isRightToLeft } from '../../languages/scripts';
@@ -10,8 +11,6 @@ import type { CharacterKey, KeyContent, KeyLayout, Layer } from './key-types';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 const ENTER_PAUSE_MS = 500;
-
-export type ShiftState = 'off' | 'on' | 'locked';
 
 export interface KeypadState {
   layout: KeyLayout;
@@ -41,9 +40,10 @@ export function createKeypad({ services }: Core, editor: EditorController) {
     const { language, traits } = editor.input.getState();
     const isAutoShifted =
       getShiftMode() === 'case' && editor.isAutoShifted.getState();
+    const autoShift = traits.capitalization === 'characters' ? 'locked' : 'on';
     return {
       layout: getKeyLayout(language, traits.kind, layer),
-      shift: manualShift ?? (isAutoShifted ? 'on' : 'off'),
+      shift: manualShift ?? (isAutoShifted ? autoShift : 'off'),
     };
   }
 
@@ -149,6 +149,8 @@ export function createKeypad({ services }: Core, editor: EditorController) {
     setShift(null);
   }
 
+  editor.setShift(state.getState().shift);
+  state.subscribe(({ shift }) => editor.setShift(shift));
   editor.isAutoShifted.subscribe(publishState);
   editor.focusedBuffer.subscribe(reset);
   editor.input.subscribe((input, previousInput) =>

@@ -6,6 +6,8 @@ const SYLLABLE_OR_JAMO = /^[가-힣ㄱ-ㅣ]$/;
 
 /** Korean two-set input. A key changes at most the last syllable. */
 export const hangulComposer: Composer = {
+  reopensText: false,
+
   appendInput(word, input) {
     const lastCharacter = word.slice(-1);
     return JAMO.test(input) && SYLLABLE_OR_JAMO.test(lastCharacter)

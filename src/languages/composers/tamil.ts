@@ -20,6 +20,8 @@ const VOWEL_SIGNS: Record<string, string | undefined> = {
 
 /** Tamil 99 input: a vowel key after a consonant types that vowel's sign. */
 export const tamilComposer: Composer = {
+  reopensText: true,
+
   appendInput(word, input) {
     const sign = ENDS_WITH_CONSONANT.test(word)
       ? VOWEL_SIGNS[input]

@@ -102,6 +102,8 @@ function copyCase(text: string, template: string): string {
 
 /** Vietnamese Telex input. Keys are ordinary letters in a word that cannot be Vietnamese. */
 export const telexComposer: Composer = {
+  reopensText: true,
+
   appendInput(word, input) {
     const key = input.toLowerCase();
     const syllable = parseSyllable(word.toLowerCase());

@@ -1,5 +1,9 @@
 import type { LanguageCode } from '../../api/types';
-import { capitalizeWord, toLowerCase } from '../../languages/casing';
+import {
+  capitalizeWord,
+  toLowerCase,
+  toUpperCase,
+} from '../../languages/casing';
 import type { WordUse } from '../types';
 import type { WordRow } from './rows';
 
@@ -48,7 +52,15 @@ export function hashWordKey(key: string): number {
 
 type CaseTally = Pick<WordRow, 'term' | 'caseVotes'>;
 
-/** A running majority vote over letter cases. A capital that only starts a sentence abstains. */
+function isAllCaps(word: string, language: LanguageCode): boolean {
+  return (
+    word.length > 1 &&
+    word === toUpperCase(word, language) &&
+    word !== toLowerCase(word, language)
+  );
+}
+
+/** A running majority vote over letter cases. Capitals that only start a sentence, or fill one, abstain. */
 export function tallyCase(
   tally: CaseTally | undefined,
   { word, previousWord, language = 'en' }: WordUse,
@@ -59,8 +71,11 @@ export function tallyCase(
     previousWord === null &&
     word !== lowerCaseWord &&
     word === capitalizeWord(lowerCaseWord, language);
+  const isEmphasis =
+    isAllCaps(word, language) &&
+    (previousWord === null || isAllCaps(previousWord, language));
 
-  if (isSentenceCase) {
+  if (isSentenceCase || isEmphasis) {
     return { term, caseVotes };
   }
   if (word === term || caseVotes === 0) {
