@@ -28,6 +28,8 @@ describe('one language', () => {
     ['es', 'manana', 'mañana'],
     ['fr', 'deja', 'déjà'],
     ['de', 'schlussel', 'Schlüssel'],
+    ['de', 'gross', 'groß'],
+    ['de', 'fuer', 'für'],
     ['tr', 'istanbul', 'İstanbul'],
     ['tr', 'Nasilsin', 'Nasılsın'],
     ['ru', 'спасиьо', 'спасибо'],
@@ -38,6 +40,7 @@ describe('one language', () => {
 
   test.each<[TypingLanguageCode, string]>([
     ['es', 'esta'],
+    ['fr', "t'inquiète"],
     ['de', 'Datenbankbenutzer'],
     ['fr', "l'hippopotame"],
     ['ko', '감사합니디'],
@@ -45,6 +48,10 @@ describe('one language', () => {
     ['sw', 'teh'],
   ])('keeps in %s: %s', async (language, typed) => {
     expect((await predict([language], typed, 'x ')).correction).toBeNull();
+  });
+
+  test('does not correct by dropping a typed accent', async () => {
+    expect((await predict(['es'], 'sabés')).correction).not.toBe('sabes');
   });
 
   test('completes an unfinished Hangul syllable', async () => {
@@ -66,6 +73,12 @@ describe('two languages', () => {
 
   test('keeps an English word in a Spanish sentence', async () => {
     const { correction } = await predict(['es', 'en'], 'cash', 'voy a mi ');
+
+    expect(correction).toBeNull();
+  });
+
+  test('does not capitalize a word that is lower case in the other language', async () => {
+    const { correction } = await predict(['de', 'en'], 'see', 'Ich bin da, ');
 
     expect(correction).toBeNull();
   });

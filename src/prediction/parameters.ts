@@ -74,6 +74,8 @@ export const CORRECTION_MARGIN = {
   knownWord: 150,
   /** In a dictionary without n-grams, where only frequency speaks against the word. */
   knownWordWithoutContext: 300,
+  /** Added when letters are added to or removed from a short known word. */
+  resizedShortWord: 300,
   /** Added for capitals that the position in the sentence does not explain. */
   name: 600,
 };

@@ -45,6 +45,8 @@ describe('autocorrect', () => {
     ['a new word that spells two others', 'zanzibarian'],
     ['a chat abbreviation', 'thx'],
     ['a letter used as a word', 'u'],
+    ['a clipped short word', 'fr'],
+    ['an obscure abbreviation in lower case', 'pw'],
     ['emphasis', 'heyy'],
     ['an unknown acronym', 'CSRF'],
     ['a word with a digit', 'b2b'],
@@ -94,6 +96,10 @@ describe('candidates', () => {
 
   test('completes a prefix that has a slip', () => {
     expect(predict('restaue').candidates).toContain('restaurant');
+  });
+
+  test('offers the capitals that it does not apply', () => {
+    expect(predict('mon', 'see you ').candidates).toContain('Mon');
   });
 
   test('does not commit a completion', () => {

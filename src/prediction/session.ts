@@ -2,7 +2,7 @@ import type { LanguageCode } from '../api/types';
 import { usesSpaces } from '../languages/scripts';
 import { compareCosts, mergeCandidates, type Candidate } from './candidate';
 import { parseContext, type SentenceContext } from './context';
-import { selectCorrection } from './correction';
+import { selectCapitalization, selectCorrection } from './correction';
 import { IMPOSSIBLE } from './costs';
 import { WordDecoder, type Decoding } from './decoder/word-decoder';
 import type { Dictionary } from './dictionary/dictionary';
@@ -36,16 +36,23 @@ function hasCorrectableWords(language: LanguageCode): boolean {
   return usesSpaces(language) && language !== 'ko';
 }
 
-/** A word that is likely as typed gets no far-fetched alternatives. */
-function selectPlausibleCandidates({
-  literal,
-  candidates,
-}: Decoding): Candidate[] {
-  return literal.entry
-    ? candidates.filter(
-        ({ cost }) => cost < literal.cost + RANKING.maxCostAboveTyped,
-      )
-    : candidates;
+/** A listed word is offered with its capitals, and gets no far-fetched alternatives. */
+function selectOffers(
+  key: string,
+  { literal: { cost, entry }, candidates }: Decoding,
+): Candidate[] {
+  if (!entry) {
+    return candidates;
+  }
+  const { text, isOffensive } = entry;
+  return [
+    ...(getLetterCase(text) === 'lower'
+      ? []
+      : [{ key, text, cost, isComplete: true, isOffensive }]),
+    ...candidates.filter(
+      other => other.cost < cost + RANKING.maxCostAboveTyped,
+    ),
+  ];
 }
 
 /** Predicts for one set of active languages on one layout. */
@@ -83,9 +90,12 @@ export class PredictionSession {
     }));
     const personal = this.findPersonalCandidates(typed, key, context.sentence);
     const words = mergeCandidates([
-      ...decodings.flatMap(selectPlausibleCandidates),
+      ...decodings.flatMap(decoding => selectOffers(key, decoding)),
       ...personal,
-    ]).filter(({ isOffensive }) => !isOffensive);
+    ]).filter(
+      word =>
+        !word.isOffensive && !(word.key === key && this.isForgotten(word.text)),
+    );
     const ranked = [...words, ...this.findPhrases(words[0])]
       .sort(compareCosts)
       .slice(0, MAX_CANDIDATE_COUNT)
@@ -210,16 +220,10 @@ export class PredictionSession {
     if (correction) {
       return this.applyPersonalCase(correction.text);
     }
-    const [{ entry }] = decodings
-      .map(({ literal }) => literal)
-      .sort(compareCosts);
-    const needsCapitals =
-      entry &&
-      !entry.isOffensive &&
-      entry.text !== key &&
-      getLetterCase(typed) !== 'mixed' &&
-      !this.isForgotten(entry.text);
-    return needsCapitals ? entry.text : null;
+    const text = selectCapitalization(key, decodings);
+    return text && getLetterCase(typed) !== 'mixed' && !this.isForgotten(text)
+      ? text
+      : null;
   }
 
   /** Prefers the capitals that the user gives a word, such as a name. */

@@ -62,7 +62,7 @@ export class BeamSearch {
 
   private addMatchesAndInsertions(
     { nodes, costs }: Beam,
-    { symbolCosts, insertionCost }: Observation,
+    { symbolCosts, literalCost, insertionCost, digraphSymbol }: Observation,
   ): void {
     const { trie, frontier } = this;
     const { symbols, subtreeSizes, subtreeCosts } = trie;
@@ -70,7 +70,10 @@ export class BeamSearch {
     for (let index = 0; index < nodes.length; index++) {
       const node = nodes[index];
       const cost = costs[index];
-      frontier.add(node, cost + insertionCost);
+      frontier.add(
+        node,
+        cost + (symbols[node] === digraphSymbol ? literalCost : insertionCost),
+      );
       const budget = frontier.priorityLimit - cost;
       if (subtreeCosts[node] * scale >= budget) {
         return;

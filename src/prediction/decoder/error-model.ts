@@ -1,4 +1,5 @@
 import { COST_PER_NAT } from '../costs';
+import { NOT_FOUND } from '../dictionary/sorted-array';
 import type { Trie } from '../dictionary/trie';
 import { getBaseLetter } from '../folding';
 import { EDIT, TOUCH } from '../parameters';
@@ -14,6 +15,8 @@ export interface Observation {
   literalCost: number;
   /** The cost of this keystroke given that nothing was intended. */
   insertionCost: number;
+  /** The symbol that this keystroke and the previous one spell together, or `NOT_FOUND`. */
+  digraphSymbol: number;
   /** True for a tap in the bottom letter row, where a missed space bar lands. */
   isAboveSpaceBar: boolean;
 }
@@ -26,6 +29,14 @@ const SIMILAR_LETTERS = [
   ...['csz', 'ckq', 'cst', 'sx', 'dt', 'gj', 'mn', 'bp', 'bv', 'fv'],
   ...['зс', 'дт', 'бп', 'вф', 'жш', 'шщ', 'ьъ'],
 ];
+
+/** Two-letter spellings that people use in place of a long press. */
+const DIGRAPHS: Readonly<Record<string, string>> = {
+  ss: 'ß',
+  ae: 'ä',
+  oe: 'ö',
+  ue: 'ü',
+};
 
 /** The horizontal extent of the space bar, in key widths. */
 const SPACE_BAR = { left: 2.5, right: 8.5 };
@@ -77,6 +88,9 @@ export class ErrorModel {
       symbolCosts,
       literalCost,
       insertionCost: getInsertionCost(character, previousCharacter),
+      digraphSymbol:
+        this.trie.getSymbol(DIGRAPHS[previousCharacter + character] ?? '') ||
+        NOT_FOUND,
       isAboveSpaceBar:
         center?.y === this.bottomRowY &&
         center.x > SPACE_BAR.left &&
