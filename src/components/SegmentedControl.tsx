@@ -6,7 +6,7 @@ const SURFACES = {
   // The options wrap when large text leaves no room for them on one line.
   card: {
     trackClass: 'flex-wrap bg-background',
-    optionClass: 'min-h-10 min-w-[33%] grow',
+    optionClass: 'min-h-10 min-w-20 grow',
   },
   screen: { trackClass: 'min-h-12 bg-card', optionClass: 'flex-1' },
   keyboard: { trackClass: 'min-h-10 bg-card', optionClass: 'flex-1' },
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 4, bottom: 4 }}
-            className={`${optionClass} items-center justify-center rounded-lg px-1 active:opacity-70 ${
+            className={`${optionClass} items-center justify-center rounded-lg px-0.5 active:opacity-70 ${
               isSelected ? selectedClass : ''
             }`}
           >

@@ -6,7 +6,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StatusBar } from 'react-native';
 import { type Theme, useTheme } from '../../theme/ThemeProvider';
 import { ClearLocalDataDialog } from '../account/dialogs/ClearLocalDataDialog';
 import { DeleteAccountDialog } from '../account/dialogs/DeleteAccountDialog';
@@ -58,9 +57,6 @@ export function RootNavigator() {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <StatusBar
-        barStyle={navigationTheme.dark ? 'light-content' : 'dark-content'}
-      />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Languages" component={LanguagesScreen} />
