@@ -36,8 +36,8 @@ export function PhoneFrame({ preview }: PhoneFrameProps) {
     ...SCREEN_SIZES[screenSize],
     background: isCompanion ? palette.background : HOST_APP_COLOR,
     '--font-scale': fontScale,
+    '--tab-bar-color': palette.card,
   };
-  const appBarColor = isCompanion ? palette.card : HOST_APP_COLOR;
 
   return (
     <main className="phone" data-testid="phone" style={frameStyle}>
@@ -65,9 +65,10 @@ export function PhoneFrame({ preview }: PhoneFrameProps) {
         <KeyboardRoot core={core} />
       </div>
       <div
+        className="navigation-bar"
         style={{
           height: NAVIGATION_BAR_HEIGHT,
-          background: isVisible ? keyboardColor : appBarColor,
+          background: isVisible ? keyboardColor : undefined,
         }}
       />
       <SystemOverlay phone={phone} />

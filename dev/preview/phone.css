@@ -51,6 +51,12 @@ body {
   [dir]:not([dir] *, [data-testid='key-grid'] *, [data-testid='fitted-row'] *) {
   zoom: min(var(--font-scale), 1.3);
 }
+
+/* Edge to edge, the tab bar extends under the navigation bar. */
+.phone:has(.companion [role='tablist']:not([aria-hidden='true'] *))
+  .navigation-bar {
+  background: var(--tab-bar-color);
+}
 .keyboard-window {
   display: flex;
   flex: none;

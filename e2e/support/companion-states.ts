@@ -12,6 +12,8 @@ type OpenState = (drivers: Drivers) => Promise<void>;
 
 const USED = { translate: 812, grammar: 140, rewrite: 1000, ask: 470 };
 
+const leaveUnanswered = () => {};
+
 const openPrivacy: OpenState = async ({ phone, companion }) => {
   await companion.pinTexts([
     'On my way, 10 minutes!',
@@ -177,6 +179,22 @@ export const STATES: Record<string, OpenState> = {
       email: `a.very.long.address.${createCredentials().email}`,
     });
     await companion.open('Account');
+  },
+  'sign-in-submitting': async ({ page, companion }) => {
+    await page.route('**/api/auth/signin', leaveUnanswered);
+    await companion.open('Account');
+    await companion.submitCredentials('Sign in', createCredentials());
+  },
+  'account-usage-loading': async ({ page, phone, companion }) => {
+    await phone.signIn();
+    await page.route('**/api/usage', leaveUnanswered);
+    await phone.start();
+    await companion.open('Account');
+  },
+  'plans-purchasing': async drivers => {
+    await drivers.page.route('**/api/billing/purchases', leaveUnanswered);
+    await openPlans(drivers);
+    await drivers.companion.getButton('Subscribe').click();
   },
   'account-usage-failed': async ({ page, phone, companion }) => {
     await phone.signIn();

@@ -16,12 +16,7 @@ import { createSettings, type Settings } from '../settings/settings';
 import type { StoredState } from '../settings/stored-state';
 
 /** A companion screen that the keyboard links to. */
-export type Destination =
-  | 'signIn'
-  | 'verify'
-  | 'upgrade'
-  | 'settings'
-  | 'privacy';
+export type Destination = 'signIn' | 'verify' | 'upgrade' | 'settings';
 
 /** The state that the companion and the keyboard share. One exists for each process. */
 export interface Core {

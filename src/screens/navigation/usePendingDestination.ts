@@ -16,7 +16,6 @@ const TARGETS: Record<
   verify: { tab: 'Account' },
   upgrade: { tab: 'Account', screen: 'Plans' },
   settings: { tab: 'Settings' },
-  privacy: { tab: 'Settings', screen: 'Privacy' },
 };
 
 /** Opens the screen that the keyboard linked to, once the navigator and the account are ready. */
