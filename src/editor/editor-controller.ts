@@ -89,7 +89,10 @@ export function createEditorController(core: Core): EditorController {
       isProse: sessionInput.traits.isProse,
       findCorrection: word => suggester.findCorrection(word, sessionInput),
       rejectCorrection: suggester.rejectCorrection,
-      learnText: (...use) => learnText(core, sessionInput, ...use),
+      learnText(text, context, source) {
+        learnText(core, sessionInput, text, context, source);
+        suggester.clearCache();
+      },
     });
   }
 

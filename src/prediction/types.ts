@@ -76,7 +76,7 @@ export interface WordUse {
 
 /** The user's own words, shared by the keyboard and the companion. */
 export interface Vocabulary extends VocabularyReader {
-  /** `revision` increases whenever `listWords` would return something else. */
+  /** `revision` increases when `listWords` has changed; for recorded uses, at the next `flush`. */
   state: ReadonlyStore<{
     status: 'loading' | 'ready' | 'failed';
     revision: number;
@@ -85,7 +85,7 @@ export interface Vocabulary extends VocabularyReader {
   load(): Promise<void>;
   /** Counts in memory and schedules a write. The caller checks the setting and the field. */
   recordUse(use: WordUse): void;
-  /** Writes pending counts now. */
+  /** Publishes and writes pending counts now. */
   flush(): Promise<void>;
   /** Most used first. */
   listWords(): LearnedWord[];

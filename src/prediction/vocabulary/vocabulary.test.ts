@@ -91,11 +91,21 @@ describe('learning', () => {
     },
   );
 
-  it('increases the revision when a word is learned', async () => {
+  it('notifies no subscriber while words are typed', async () => {
     const { vocabulary } = await startVocabulary();
     const { revision } = vocabulary.state.getState();
 
     typeSentences(vocabulary, 'blorvex', 'blorvex');
+
+    expect(vocabulary.state.getState().revision).toBe(revision);
+  });
+
+  it('increases the revision when learned words are flushed', async () => {
+    const { vocabulary } = await startVocabulary();
+    const { revision } = vocabulary.state.getState();
+    typeSentences(vocabulary, 'blorvex', 'blorvex');
+
+    await vocabulary.flush();
 
     expect(vocabulary.state.getState().revision).toBe(revision + 1);
   });

@@ -21,6 +21,8 @@ export function createVocabulary(
   const storage = new VocabularyStorage(services.database);
   let model = new VocabularyModel(storage);
   let queuedUses: { use: WordUse; time: number }[] = [];
+  /** A subscriber sorts every word, so uses are published by `flush` and never on a key. */
+  let hasUnpublishedUses = false;
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
   let lastTask: Promise<unknown> = Promise.resolve();
 
@@ -32,6 +34,7 @@ export function createVocabulary(
   }
 
   function publishChange(): void {
+    hasUnpublishedUses = false;
     state.setState(({ revision }) => ({
       status: 'ready',
       revision: revision + 1,
@@ -61,14 +64,21 @@ export function createVocabulary(
     await enqueueTask(ensureLoaded).catch(() => {});
   }
 
-  async function flush(): Promise<void> {
+  async function writePendingChanges(): Promise<void> {
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    // After a failure the changes stay in memory, and the next flush writes them.
+    // After a failure the changes stay in memory, and the next call writes them.
     await enqueueTask(async () => {
       await ensureLoaded();
       await storage.writeChanges();
     }).catch(() => {});
+  }
+
+  function flush(): Promise<void> {
+    if (hasUnpublishedUses) {
+      publishChange();
+    }
+    return writePendingChanges();
   }
 
   function recordUse(use: WordUse): void {
@@ -79,9 +89,9 @@ export function createVocabulary(
       queuedUses.push({ use, time: Date.now() });
       queuedUses = queuedUses.slice(-MAX_QUEUED_USES);
     } else if (model.recordUse(use, Date.now())) {
-      publishChange();
+      hasUnpublishedUses = true;
     }
-    writeTimer ??= setTimeout(flush, WRITE_DELAY_MS);
+    writeTimer ??= setTimeout(writePendingChanges, WRITE_DELAY_MS);
   }
 
   /** Shows `apply` at once, and calls `revert` when it cannot be written. */
