@@ -165,6 +165,14 @@ describe('autocorrect', () => {
     expect(field.getText()).toBe('see teh end');
   });
 
+  test('leaves a word alone that starts with an apostrophe', async () => {
+    const { field, type } = await startTestKeyboard({ text: 'Well ' });
+
+    await type("'tis ");
+
+    expect(field.getText()).toBe("Well 'tis ");
+  });
+
   test('leaves translated text alone', async () => {
     const { editor, field, type } = await startTestKeyboard({ text: 'Hi' });
     await editor.replaceHostText(

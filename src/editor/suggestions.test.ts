@@ -131,6 +131,18 @@ describe('suggestions', () => {
     expect(field.getText()).toBe('See you tomorow ');
   });
 
+  test('show the typed word in a slot that no candidate fills', async () => {
+    const { editor, type } = await startTestKeyboard({
+      phoneOptions: { dictionaries: { load: async () => null } },
+    });
+
+    await type('jambo');
+
+    expect(editor.suggestions.getState()).toEqual([
+      { text: 'Jambo', kind: 'typed' },
+    ]);
+  });
+
   test('offer no next word when prediction is off', async () => {
     const { listSuggestions } = await startTestKeyboard({
       text: 'Thank ',

@@ -19,7 +19,7 @@ import { hasDigit, isAtTokenStart } from './words';
 
 export interface Suggestion {
   text: string;
-  /** `correction` is what Space will commit, and `typed` is the word that it would replace. */
+  /** `correction` is what Space will commit, and `typed` is the word as it stands. */
   kind: 'candidate' | 'nextWord' | 'correction' | 'typed' | 'emoji';
 }
 
@@ -95,11 +95,11 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
     const items = predict(word)
       .candidates.filter(text => text !== correction)
       .map((text): Suggestion => ({ text, kind: 'candidate' }));
+    const typedItem: Suggestion = { text: word.typed, kind: 'typed' };
     if (correction !== null) {
-      items.unshift(
-        { text: correction, kind: 'correction' },
-        { text: word.typed, kind: 'typed' },
-      );
+      items.unshift({ text: correction, kind: 'correction' }, typedItem);
+    } else if (word.isOwnWord && items.length < CANDIDATE_COUNT) {
+      items.splice(1, 0, typedItem);
     }
     const emoji = findEmojiForWord(word.typed, input.language);
     return [

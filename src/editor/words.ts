@@ -59,9 +59,12 @@ export function isAtTokenStart(text: string): boolean {
   return OPENING_PUNCTUATION.test(getTrailingToken(text));
 }
 
-/** Like `isAtTokenStart`, and also true after a mark that no address contains. */
+/** False inside an address or a tag, and after an apostrophe, which may stand for dropped letters. */
 export function canStartWord(text: string): boolean {
-  return isAtTokenStart(text) || PROSE_SEPARATOR.test(text.slice(-2));
+  return (
+    PROSE_SEPARATOR.test(text.slice(-2)) ||
+    (isAtTokenStart(text) && !text.endsWith("'"))
+  );
 }
 
 export function hasDigit(word: string): boolean {

@@ -14,14 +14,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from '../../components/Icon';
 import type { EnterAction } from '../../editor/field-traits';
-import type { ShiftState } from '../../editor/input-state';
 import { useTheme } from '../../theme/ThemeProvider';
 import { toDisplayText } from './key-labels';
 import type { KeyAppearance } from './key-styles';
 import type { CharacterKey, KeyContent } from './key-types';
 import { KeyLabel } from './KeyLabel';
 
-const ICON_SIZE = 21;
+const LETTER = /[\p{L}\p{M}]/u;
 
 const ENTER_GLYPHS: Record<Exclude<EnterAction['name'], 'custom'>, Glyph> = {
   lineBreak: CornerDownLeft,
@@ -41,9 +40,10 @@ interface FaceProps<Content> {
 
 function CharacterFace({
   content: { label, text, shiftedText, hint },
-  appearance: { shift, fontSize, isNumberPad },
+  appearance: { shift, letterSize, symbolSize, isNumberPad },
 }: FaceProps<CharacterKey>) {
   const displayText = label ?? (shift === 'off' ? text : shiftedText);
+  const fontSize = LETTER.test(displayText) ? letterSize : symbolSize;
   const hasRoomForHint = !useTheme().hasOutlines || isNumberPad;
   const hintClass = isNumberPad ? 'right-2 top-1' : 'right-[3px] top-0';
   return (
@@ -61,13 +61,13 @@ function CharacterFace({
   );
 }
 
-function ShiftFace({ shift }: { shift: ShiftState }) {
+function ShiftFace({ shift, iconSize }: KeyAppearance) {
   const { accent } = useTheme().colors;
   const Arrow = shift === 'locked' ? ArrowBigUpDash : ArrowBigUp;
   return shift === 'off' ? (
-    <Icon glyph={Arrow} size={ICON_SIZE} />
+    <Icon glyph={Arrow} size={iconSize} />
   ) : (
-    <Arrow size={ICON_SIZE} color={accent} fill={accent} aria-hidden />
+    <Arrow size={iconSize} color={accent} fill={accent} aria-hidden />
   );
 }
 
@@ -75,16 +75,16 @@ const KeyFace = memo(function KeyFaceView({
   content,
   appearance,
 }: FaceProps<KeyContent>) {
-  const { shift, enterAction } = appearance;
+  const { enterAction, iconSize } = appearance;
   switch (content.kind) {
     case 'character':
       return <CharacterFace content={content} appearance={appearance} />;
     case 'shift':
-      return <ShiftFace shift={shift} />;
+      return <ShiftFace {...appearance} />;
     case 'backspace':
-      return <Icon glyph={Delete} size={ICON_SIZE} />;
+      return <Icon glyph={Delete} size={iconSize} />;
     case 'globe':
-      return <Icon glyph={Globe} size={ICON_SIZE - 2} />;
+      return <Icon glyph={Globe} size={iconSize - 2} />;
     case 'enter':
       return enterAction.name === 'custom' ? (
         <KeyLabel
@@ -97,7 +97,7 @@ const KeyFace = memo(function KeyFaceView({
       ) : (
         <Icon
           glyph={ENTER_GLYPHS[enterAction.name]}
-          size={ICON_SIZE}
+          size={iconSize}
           tone="onAccent"
         />
       );
@@ -105,7 +105,7 @@ const KeyFace = memo(function KeyFaceView({
       return content.label ? (
         <KeyLabel text={content.label} fontSize={13} tone="mutedText" isWord />
       ) : (
-        <Icon glyph={Space} size={ICON_SIZE} />
+        <Icon glyph={Space} size={iconSize} />
       );
     default:
       return (

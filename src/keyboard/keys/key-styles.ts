@@ -7,12 +7,16 @@ import type { Key, KeyLayout, Size } from './key-types';
 const LOW_ROW_HEIGHT = 42;
 const MIN_FONT_SIZE = 15;
 const MAX_FONT_SIZE = 26;
+const MIN_ICON_SIZE = 21;
 
 /** What all keys of a grid share. */
 export interface KeyAppearance {
   shift: ShiftState;
   enterAction: EnterAction;
-  fontSize: number;
+  letterSize: number;
+  /** For digits and punctuation, which stay full size beside a wide script. */
+  symbolSize: number;
+  iconSize: number;
   hasLowRows: boolean;
   isNumberPad: boolean;
 }
@@ -36,13 +40,17 @@ export function getKeyAppearance(
 ): KeyAppearance {
   const keyWidth = size.width / layout.columnCount;
   const rowHeight = size.height / layout.rows.length;
-  const sizeByWidth =
-    Math.max(0.6 * keyWidth, MIN_FONT_SIZE) * layout.labelScale;
+  const sizeByWidth = Math.max(0.6 * keyWidth, MIN_FONT_SIZE);
   const sizeByHeight = clamp(0.48 * rowHeight, MIN_FONT_SIZE, MAX_FONT_SIZE);
+  const symbolSize = Math.round(Math.min(sizeByWidth, sizeByHeight));
   return {
     shift,
     enterAction,
-    fontSize: Math.round(Math.min(sizeByWidth, sizeByHeight)),
+    letterSize: Math.round(
+      Math.min(sizeByWidth * layout.labelScale, sizeByHeight),
+    ),
+    symbolSize,
+    iconSize: Math.max(symbolSize, MIN_ICON_SIZE),
     hasLowRows: rowHeight < LOW_ROW_HEIGHT,
     isNumberPad: layout.isNumberPad,
   };

@@ -31,6 +31,14 @@ function chooseTextSize(
   return characterWidth >= CHARACTER_WIDTHS.label ? 'label' : 'caption';
 }
 
+function Divider({ isVisible }: { isVisible: boolean }) {
+  return (
+    <View
+      className={`h-5 w-px ${isVisible ? 'bg-border' : 'bg-transparent'}`}
+    />
+  );
+}
+
 function PasswordNote() {
   return (
     <View className="flex-row items-center justify-center gap-1.5 px-3">
@@ -59,9 +67,6 @@ export function SuggestionStrip() {
   const words = suggestions.filter(({ kind }) => kind !== 'emoji');
   const emoji = suggestions.find(({ kind }) => kind === 'emoji');
   const size = chooseTextSize(words, width - (emoji ? EMOJI_SLOT_WIDTH : 0));
-  const dividerClass = `h-5 w-px bg-border ${
-    suggestions.length > 0 ? 'opacity-100' : 'opacity-0'
-  }`;
   return (
     <View
       testID="suggestion-strip"
@@ -72,7 +77,11 @@ export function SuggestionStrip() {
     >
       {SLOT_RANKS.map((rank, index) => (
         <Fragment key={rank}>
-          {index > 0 && <View className={dividerClass} />}
+          {index > 0 && (
+            <Divider
+              isVisible={Math.max(rank, SLOT_RANKS[index - 1]) < words.length}
+            />
+          )}
           <View className="h-full flex-1">
             {words[rank] && (
               <SuggestionButton
@@ -86,7 +95,7 @@ export function SuggestionStrip() {
       ))}
       {emoji && (
         <>
-          <View className={dividerClass} />
+          <Divider isVisible />
           <View className="h-full" style={{ width: EMOJI_SLOT_WIDTH }}>
             <SuggestionButton suggestion={emoji} isBest={false} size="title" />
           </View>
