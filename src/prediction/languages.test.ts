@@ -41,6 +41,7 @@ describe('one language', () => {
   test.each<[TypingLanguageCode, string]>([
     ['es', 'esta'],
     ['fr', "t'inquiète"],
+    ['vi', 'tẽt'],
     ['de', 'Datenbankbenutzer'],
     ['fr', "l'hippopotame"],
     ['ko', '감사합니디'],
@@ -52,6 +53,10 @@ describe('one language', () => {
 
   test('does not correct by dropping a typed accent', async () => {
     expect((await predict(['es'], 'sabés')).correction).not.toBe('sabes');
+  });
+
+  test('does not predict a Korean particle as the next word', async () => {
+    expect((await predict(['ko'], '', '사람 ')).candidates).toEqual([]);
   });
 
   test('completes an unfinished Hangul syllable', async () => {

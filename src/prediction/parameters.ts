@@ -15,6 +15,8 @@ export const TOUCH = {
 export const EDIT = {
   substitution: 1000,
   similarSubstitution: 750,
+  /** Someone who adds an accent has chosen the letter with care. */
+  accentedSubstitution: 1400,
   missedAccent: 100,
   insertion: 850,
   vowelInsertion: 800,

@@ -32,7 +32,7 @@ const MAX_CANDIDATE_COUNT = 5;
 const MAX_WORD_LENGTH = 40;
 
 /** The Korean dictionary lists stems and particles separately, unlike typed words. */
-function hasCorrectableWords(language: LanguageCode): boolean {
+function hasWholeWords(language: LanguageCode): boolean {
   return usesSpaces(language) && language !== 'ko';
 }
 
@@ -72,7 +72,7 @@ export class PredictionSession {
       dictionary => new WordDecoder(dictionary, keyCenters),
     );
     // Without its dictionary, a language's words would all look like errors.
-    this.canCorrect = hasAllDictionaries && hasCorrectableWords(language);
+    this.canCorrect = hasAllDictionaries && hasWholeWords(language);
   }
 
   predict(input: PredictionInput): Prediction {
@@ -144,7 +144,8 @@ export class PredictionSession {
       taps: key.length === typed.length ? taps : [],
       isNameLike,
     };
-    return this.decoders.map((decoder, index) =>
+    const hasPrediction = key !== '' || hasWholeWords(this.language);
+    return (hasPrediction ? this.decoders : []).map((decoder, index) =>
       decoder.decode(typedWord, models[index], languageCosts[index]),
     );
   }

@@ -121,8 +121,13 @@ export class ErrorModel {
         if (intendedBase === character) {
           return EDIT.missedAccent;
         }
-        return intendedBase === baseLetter ||
-          similarLetters.includes(intendedBase)
+        if (intendedBase === baseLetter) {
+          return EDIT.similarSubstitution;
+        }
+        if (baseLetter !== character) {
+          return EDIT.accentedSubstitution;
+        }
+        return similarLetters.includes(intendedBase)
           ? EDIT.similarSubstitution
           : EDIT.substitution;
       });
