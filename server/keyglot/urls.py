@@ -1,5 +1,6 @@
 from django.contrib import admin
 from django.urls import path
+from django.views.generic import RedirectView
 
 from keyglot.accounts import views as accounts
 from keyglot.ai.views import AiView
@@ -21,6 +22,7 @@ urlpatterns = [
     path("auth/password-reset/confirm", accounts.PasswordResetConfirmView.as_view()),
     path("billing/purchases", PurchaseView.as_view()),
     path("health", HealthView.as_view()),
+    path("admin", RedirectView.as_view(url="/admin/")),
     path("admin/", admin.site.urls),
 ]
 

@@ -5,12 +5,15 @@ from django.contrib import admin
 from django.contrib.admin.forms import AdminAuthenticationForm
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.urls import reverse
+from django.utils.html import format_html
 
 from keyglot.accounts.models import User, normalize_email
 from keyglot.accounts.services import delete_account
 from keyglot.core.errors import ApiError
 from keyglot.core.rate_limits import enforce_rate_limit
 from keyglot.live.notifications import notify_on_commit
+from keyglot.usage.quotas import get_quota
 
 
 class RateLimitedLoginForm(AdminAuthenticationForm):
@@ -36,9 +39,14 @@ class UserAdmin(admin.ModelAdmin[User]):
     list_filter = ("is_verified", "is_active", "is_staff")
     search_fields = ("email",)
     ordering = ("-created_at",)
-    readonly_fields = ("id", "email", "is_verified", "created_at")
+    readonly_fields = ("id", "email", "is_verified", "created_at", "link_to_quota")
     fields = (*readonly_fields, "is_active", "is_staff", "is_superuser", "groups")
     filter_horizontal = ("groups",)
+
+    @admin.display(description="plan and usage")
+    def link_to_quota(self, user: User) -> str:
+        url = reverse("admin:usage_quota_change", args=[user.pk])
+        return format_html('<a href="{}">{}</a>', url, get_quota(user).get_plan_display())
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False

@@ -2,6 +2,7 @@ import uuid
 from typing import ClassVar
 
 from django.contrib.auth.models import AbstractBaseUser, BaseUserManager, PermissionsMixin
+from django.core.exceptions import ValidationError
 from django.db import models, transaction
 from django.utils import timezone
 
@@ -22,6 +23,8 @@ class UserManager(BaseUserManager["User"]):
         return user
 
     def create_superuser(self, email: str, password: str | None = None) -> "User":
+        if self.filter_by_email(email).filter(is_verified=True).exists():
+            raise ValidationError(f"{email} already has an account. Make it staff in the admin.")
         return self.create_user(email, password, is_verified=True, is_staff=True, is_superuser=True)
 
     def filter_by_email(self, email: str) -> models.QuerySet["User"]:

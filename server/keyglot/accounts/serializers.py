@@ -1,6 +1,7 @@
 import unicodedata
 from typing import Any
 
+import regex
 from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from rest_framework import serializers
@@ -9,13 +10,23 @@ from keyglot.accounts.codes import CODE_LENGTH
 from keyglot.accounts.models import User, normalize_email
 from keyglot.usage.models import Plan, Quota
 
+# Text that is copied from a right-to-left page carries these invisible characters.
+DIRECTION_MARK = regex.compile(r"\p{Bidi_Control}")
+CODE_SEPARATOR = regex.compile(r"[\s\p{Pd}\p{Cf}]")
+
 
 class EmailField(serializers.EmailField):
     def __init__(self) -> None:
         super().__init__(max_length=254)
 
     def to_internal_value(self, data: Any) -> str:
-        return normalize_email(super().to_internal_value(data))
+        email = normalize_email(DIRECTION_MARK.sub("", super().to_internal_value(data)))
+        try:
+            # Django's validator accepts domains that its mail backend cannot encode.
+            email.rpartition("@")[2].encode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+        return email
 
 
 class PasswordField(serializers.CharField):
@@ -27,7 +38,7 @@ class CodeField(serializers.CharField):
     """Accepts spaces and hyphens between the digits, and the digits of any script."""
 
     def to_internal_value(self, data: Any) -> str:
-        code = "".join(super().to_internal_value(data).replace("-", "").split())
+        code = CODE_SEPARATOR.sub("", super().to_internal_value(data))
         if len(code) != CODE_LENGTH or not code.isdecimal():
             raise serializers.ValidationError(f"Enter the {CODE_LENGTH} digits from the e-mail.")
         return "".join(str(unicodedata.decimal(digit)) for digit in code)

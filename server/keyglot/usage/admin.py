@@ -7,6 +7,7 @@ from django.contrib.admin.views.main import ChangeList
 from django.db.models import Case, QuerySet, Value, When
 from django.http import HttpRequest
 from django.utils import timezone
+from django.utils.formats import localize
 
 from keyglot.live.notifications import notify_on_commit
 from keyglot.usage.models import Feature, Plan, Quota
@@ -49,13 +50,17 @@ class QuotaAdmin(admin.ModelAdmin[Quota]):
     ordering = ("user__email",)
     list_select_related = ("user",)
     search_fields = ("user__email",)
-    fields = ("user", "plan", "plan_expires_at", "period_start", "resets_at", *USED_FIELDS)
-    readonly_fields = ("user", "period_start", "resets_at", *USED_FIELDS)
+    fields = ("user", "plan", "plan_expires_at", "format_period", *USED_FIELDS)
+    readonly_fields = ("user", "format_period", *USED_FIELDS)
     actions = None
 
     @admin.display(description="verified", boolean=True)
     def is_verified(self, quota: Quota) -> bool:
         return quota.user.is_verified
+
+    @admin.display(description="current period (UTC)")
+    def format_period(self, quota: Quota) -> str:
+        return f"{localize(quota.period_start)} to {localize(quota.resets_at)}"
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False

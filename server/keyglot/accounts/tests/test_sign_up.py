@@ -33,6 +33,19 @@ def test_an_address_matches_whatever_its_case_and_outer_spaces(api):
     assert client.get("/account").json()["email"] == EMAIL
 
 
+def test_an_address_loses_the_direction_marks_that_were_copied_with_it(api):
+    client = api.sign_up(f"\u200f{EMAIL}\u200e")
+
+    assert client.get("/account").json()["email"] == EMAIL
+
+
+@pytest.mark.parametrize("email", ["ana", "ana @example.org", 5, f"ana@{'ü' * 62}.example"])
+def test_an_address_that_cannot_be_mailed_is_refused(api, email):
+    response = api.post("/auth/signup", {"email": email, "password": PASSWORD})
+
+    assert response.json()["fields"] == {"email": ["Enter a valid email address."]}
+
+
 @pytest.mark.parametrize("password", ["short", "password123", "8402751936", EMAIL])
 def test_a_weak_password_is_refused_and_creates_no_account(api, password):
     response = api.post("/auth/signup", {"email": EMAIL, "password": password})

@@ -25,9 +25,10 @@ def verify(client, code):
         lambda code: code,
         lambda code: f" {code[:3]} {code[3:]}\n",
         lambda code: f"{code[:3]}-{code[3:]}",
+        lambda code: f"\u202a{code}\u202c",
         lambda code: code.translate(ARABIC_INDIC_DIGITS),
     ],
-    ids=["plain", "spaces", "hyphen", "other digits"],
+    ids=["plain", "spaces", "hyphen", "direction marks", "other digits"],
 )
 def test_the_mailed_code_verifies_the_account(client, format_code):
     response = verify(client, format_code(read_mailed_code()))

@@ -3,8 +3,9 @@ import subprocess
 import sys
 
 import pytest
-from django.core.management import call_command
+from django.core.management import CommandError, call_command
 
+from testing.api_client import EMAIL
 from testing.processes import SERVER_DIRECTORY
 
 
@@ -37,6 +38,11 @@ def test_the_deployment_check_is_clean(settings):
     )
 
     assert (result.returncode, result.stderr) == (0, "")
+
+
+def test_creating_a_superuser_with_a_taken_address_names_the_cause(free_client):
+    with pytest.raises(CommandError, match="already has an account"):
+        call_command("createsuperuser", interactive=False, email=EMAIL.upper())
 
 
 def test_the_migrations_match_the_models(capsys):
