@@ -11,6 +11,7 @@ django_application = get_asgi_application()
 
 # These import models, so they follow the setup above.
 from keyglot.ai.provider import open_http_session  # noqa: E402
+from keyglot.ai.threads import SharedThreadMiddleware  # noqa: E402
 from keyglot.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from keyglot.live.routing import websocket_router  # noqa: E402
 
@@ -27,7 +28,7 @@ async def handle_lifespan(
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(django_application),
+        "http": BodyLimitMiddleware(SharedThreadMiddleware(django_application)),
         "websocket": websocket_router,
         "lifespan": handle_lifespan,
     }

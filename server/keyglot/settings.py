@@ -78,13 +78,19 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
 # Database
 
 DATABASE_URL = env.str("DATABASE_URL", default="postgresql:///keyglot")
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=5)
 _database = {"OPTIONS": {}, **env.db_url_config(DATABASE_URL)}
-_pool = {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=5), "timeout": 10}
 DATABASES = {
     "default": {
         **_database,
         "CONN_HEALTH_CHECKS": True,
-        "OPTIONS": {**_database["OPTIONS"], "pool": _pool},
+        "OPTIONS": {
+            **_database["OPTIONS"],
+            "pool": {"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": 10},
+            # Prepares repeated statements, so that neither side parses them again.
+            "server_side_binding": True,
+            "prepare_threshold": 5,
+        },
     },
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -216,6 +222,4 @@ LOGGING = {
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
-    # The layer warns about each update for an account that has no open socket.
-    "loggers": {"channels_postgres": {"level": "ERROR"}},
 }

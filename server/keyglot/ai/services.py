@@ -13,7 +13,6 @@ from keyglot.ai.provider import fetch_content
 from keyglot.ai.types import AiRequest, Completion, ModelError
 from keyglot.core.errors import ErrorCode
 from keyglot.core.rate_limits import enforce_rate_limit
-from keyglot.live.notifications import notify_account_changed
 from keyglot.usage.quotas import commit_request, release_request, reserve_request
 
 logger = logging.getLogger(__name__)
@@ -43,7 +42,6 @@ async def run_metered_request(user: User, request: AiRequest) -> AiResult:
         if isinstance(error, ModelError):
             logger.warning("AI request %s (%s): %s", request_id, request.feature, error.reason)
         raise
-    await notify_account_changed(user.pk)
     return AiResult(request_id, completion, quota.get_remaining(request.feature), quota.limits)
 
 

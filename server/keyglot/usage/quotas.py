@@ -13,6 +13,7 @@ from django.utils import timezone
 
 from keyglot.accounts.models import User
 from keyglot.core.errors import ApiError, ErrorCode
+from keyglot.live.notifications import notify_on_commit
 from keyglot.usage.models import Quota
 
 RESERVATION_LIFETIME_SECONDS = 30
@@ -48,6 +49,7 @@ def commit_request(*, request_id: UUID, user: User, feature: str) -> Quota:
     if quota.get_remaining(feature):
         quota.set_used(feature, quota.get_used(feature) + 1)
     quota.save()
+    notify_on_commit(user.pk)
     return quota
 
 

@@ -61,7 +61,7 @@ def test_concurrent_requests_never_exceed_the_limit(create_client, model, execut
 
 
 def test_waiting_requests_hold_no_database_connection(pro_client, model, executor, settings):
-    request_count = 3 * settings.DATABASES["default"]["OPTIONS"]["pool"]["max_size"]
+    request_count = 3 * settings.DATABASE_POOL_SIZE
     model.may_reply.clear()
 
     futures = [executor.submit(pro_client.translate) for _ in range(request_count)]
