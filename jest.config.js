@@ -4,7 +4,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tools'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|nativewind|marked|lucide-react-native))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|nativewind|lucide-react-native))',
   ],
   modulePathIgnorePatterns: ['/\\.venv/'],
   testTimeout: 30000,

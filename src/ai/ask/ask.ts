@@ -7,13 +7,14 @@ import {
   MAX_REQUEST_LENGTH,
   truncateToLimit,
 } from '../text-limit';
-import { type AnswerBlock, formatPlainText, parseAnswer } from './answer';
+import { formatPlainText } from './plain-text';
 
 export interface Answer {
   /** The question as the user left it in the buffer. */
   question: string;
   isTruncated: boolean;
-  blocks: AnswerBlock[];
+  markdown: string;
+  plainText: string;
 }
 
 export type Ask = ReturnType<typeof createAsk>;
@@ -40,7 +41,8 @@ export function createAsk({ core, editor, access }: AiDependencies) {
       return {
         question: text,
         isTruncated: isTruncated.getState(),
-        blocks: parseAnswer(output),
+        markdown: output,
+        plainText: formatPlainText(output),
       };
     });
   }
@@ -98,7 +100,7 @@ export function createAsk({ core, editor, access }: AiDependencies) {
     insertAnswer(): void {
       const { result } = flow.state.getState();
       if (result !== null) {
-        editor.insertIntoHost(formatPlainText(result.blocks));
+        editor.insertIntoHost(result.plainText);
       }
     },
 

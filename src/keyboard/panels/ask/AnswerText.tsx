@@ -1,76 +1,102 @@
-import { View } from 'react-native';
-import {
-  type AnswerBlock,
-  type AnswerSpan,
-  getBlockText,
-} from '../../../ai/ask/answer';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Markdown, {
+  type ASTNode,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
+import { answerParser } from '../../../ai/ask/answer-parser';
 import { AppText } from '../../../components/AppText';
 import { isRightToLeftText } from '../../../languages/scripts';
+import type { Palette } from '../../../theme/palettes';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { DirectionalText } from '../ai/DirectionalText';
 
-/** In dp, for each level of a nested list. */
-const INDENT_WIDTH = 20;
+const BLOCK_GAP = 6;
 
-const BLOCK_CLASSES = {
-  paragraph: '',
-  heading: 'mt-1',
-  quote: 'border-l-2 border-mutedText pl-3',
-  code: 'rounded-lg bg-control px-2.5 py-1.5',
+function createStyles(colors: Palette) {
+  const bold = { fontFamily: 'Inter-Bold' };
+  const heading = { ...bold, marginTop: 4 };
+  const cell = { flex: 1, paddingVertical: 4, paddingRight: 8 };
+  const rule = { borderBottomWidth: 1, borderColor: colors.border };
+  return StyleSheet.create({
+    body: { gap: BLOCK_GAP },
+    heading1: heading,
+    heading2: heading,
+    heading3: heading,
+    heading4: heading,
+    heading5: heading,
+    heading6: heading,
+    paragraph: {},
+    bullet_list: { gap: BLOCK_GAP },
+    ordered_list: { gap: BLOCK_GAP },
+    blockquote: {
+      gap: BLOCK_GAP,
+      paddingLeft: 12,
+      borderLeftWidth: 2,
+      borderColor: colors.mutedText,
+    },
+    hr: rule,
+    table: {},
+    tr: { ...rule, flexDirection: 'row' },
+    th: { ...cell, ...bold },
+    td: cell,
+    strong: bold,
+    em: { fontStyle: 'italic' },
+    s: { textDecorationLine: 'line-through' },
+    code_inline: { backgroundColor: colors.control },
+  });
+}
+
+function getNodeText({ content, children }: ASTNode): string {
+  return content || children.map(getNodeText).join('');
+}
+
+const renderCodeBlock: RenderFunction = node => (
+  <View key={node.key} className="rounded-lg bg-control px-2.5 py-1.5">
+    <AppText size="label">{node.content}</AppText>
+  </View>
+);
+
+/** The library's own rules for these nodes ignore the text direction and the font scale cap. */
+const RULES: RenderRules = {
+  textgroup: (node, children) => (
+    <DirectionalText key={node.key} text={getNodeText(node)}>
+      {children}
+    </DirectionalText>
+  ),
+  list_item: (node, children) => (
+    <View
+      key={node.key}
+      className={
+        isRightToLeftText(getNodeText(node)) ? 'flex-row-reverse' : 'flex-row'
+      }
+    >
+      <AppText tone="mutedText" className="min-w-6 px-0.5 text-center">
+        {node.attributes.marker}
+      </AppText>
+      <View className="flex-1 gap-1.5">{children}</View>
+    </View>
+  ),
+  fence: renderCodeBlock,
+  code_block: renderCodeBlock,
 };
 
-function getSpanClasses({ isItalic, isStruck, isCode }: AnswerSpan): string {
-  return [
-    isItalic && 'italic',
-    isStruck && 'line-through',
-    isCode && 'bg-control',
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
-interface BlockProps {
-  block: AnswerBlock;
-}
-
-function Block({ block }: BlockProps) {
-  const { kind, spans, depth, marker } = block;
-  const text = getBlockText(block);
-  const directionClass = isRightToLeftText(text)
-    ? 'flex-row-reverse'
-    : 'flex-row';
-  return (
-    <View className={`${directionClass} ${BLOCK_CLASSES[kind]}`}>
-      {depth > 0 && <View style={{ width: (depth - 1) * INDENT_WIDTH }} />}
-      {depth > 0 && (
-        <AppText tone="mutedText" className="min-w-6 px-0.5 text-center">
-          {marker}
-        </AppText>
-      )}
-      <DirectionalText text={text} className="flex-1">
-        {spans.map((span, index) => (
-          <AppText
-            key={index}
-            weight={span.isBold || kind === 'heading' ? 'bold' : 'regular'}
-            className={getSpanClasses(span)}
-          >
-            {span.text}
-          </AppText>
-        ))}
-      </DirectionalText>
-    </View>
-  );
-}
-
 interface AnswerTextProps {
-  blocks: readonly AnswerBlock[];
+  markdown: string;
 }
 
-export function AnswerText({ blocks }: AnswerTextProps) {
+export function AnswerText({ markdown }: AnswerTextProps) {
+  const { colors } = useTheme();
+  const styles = useMemo(() => createStyles(colors), [colors]);
   return (
-    <View className="gap-1.5">
-      {blocks.map((block, index) => (
-        <Block key={index} block={block} />
-      ))}
-    </View>
+    <Markdown
+      markdownit={answerParser}
+      rules={RULES}
+      style={styles}
+      mergeStyle={false}
+    >
+      {markdown}
+    </Markdown>
   );
 }

@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useLayoutEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatPlainText } from '../../../ai/ask/answer';
 import { isIdle } from '../../../ai/request-flow';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -66,10 +65,9 @@ export function AskPanel() {
   const state = useStore(ask.state);
   const { isLoading, failure, result } = state;
   const isEditing = useBufferFocus(ask.question);
-  const answerText = result && formatPlainText(result.blocks);
   const { isCompact } = useKeyboardMetrics();
 
-  useAnnouncement(answerText);
+  useAnnouncement(result?.plainText ?? null);
   useLayoutEffect(() => ask.open(), [ask]);
 
   function closePanel() {
@@ -100,7 +98,7 @@ export function AskPanel() {
         <>
           <ScrollCard testID="ask-answer">
             {isCompact && <QuestionSummary />}
-            <AnswerText blocks={result.blocks} />
+            <AnswerText markdown={result.markdown} />
             <AppText size="caption" tone="mutedText" className="mt-auto pt-2">
               {t('ask.mistakes')}
             </AppText>
@@ -114,7 +112,7 @@ export function AskPanel() {
             <CopyButton
               variant="secondary"
               className="grow"
-              text={answerText ?? ''}
+              text={result.plainText}
             />
             <Button
               className="grow"
