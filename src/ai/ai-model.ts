@@ -11,6 +11,7 @@ import { createRewrite } from './rewrite/rewrite';
 import { createIncomingTranslation } from './translate/incoming';
 import { createMeaningCheck } from './translate/meaning-check';
 import { createReplyTranslation } from './translate/reply';
+import { onUserChange } from './user-change';
 
 export type AiModel = ReturnType<typeof createAiModel>;
 
@@ -29,12 +30,12 @@ function isSameField(
 
 /**
  * The state of the four AI features. It lives as long as the process.
- * `onFieldChange` is called after another field has taken focus and the panels are cleared.
+ * `onReset` is called after another field or another user has cleared the panels.
  */
 export function createAiModel(
   core: Core,
   editor: PanelEditor,
-  onFieldChange: () => void,
+  onReset: () => void,
 ) {
   const { languagePair, services } = core;
   const access = createAiAccess(core);
@@ -59,18 +60,24 @@ export function createAiModel(
     for (const feature of [reply, meaningCheck, grammar, rewrite, ask]) {
       feature.reset();
     }
+    replacements.reset();
+    onReset();
   }
 
   services.editor.info.subscribe((info, previous) => {
     if (!isSameField(info, previous)) {
       resetPanels();
-      replacements.reset();
-      onFieldChange();
     }
   });
+  onUserChange(core.account, () => {
+    resetPanels();
+    incoming.dismiss();
+    preferences.update({ detectedLang: null });
+  });
+  // Translate replaces the field's text by itself, which must not happen out of sight.
   services.keyboardWindow.state.subscribe(({ isVisible }) => {
     if (!isVisible) {
-      resetPanels();
+      reply.reset();
     }
   });
 

@@ -17,8 +17,6 @@ export interface Answer {
   plainText: string;
 }
 
-export type Ask = ReturnType<typeof createAsk>;
-
 /** Answers a typed or pasted question. The answer leaves the panel only when the user chooses. */
 export function createAsk({ core, editor, access }: AiDependencies) {
   const flow = createRequestFlow<Answer>(access);

@@ -10,7 +10,7 @@ const OUTPUT = 'I went home';
 async function startWithCorrection() {
   const app = await startAiTestApp({ draft: DRAFT });
   app.respondWith(OUTPUT);
-  await app.ai.grammar.check();
+  await app.ai.grammar.open();
   return app;
 }
 

@@ -82,6 +82,18 @@ describe('Rewrite', () => {
     expect(getText()).toBe('');
   });
 
+  it('stops reading the field once typing has outdated an unedited result', async () => {
+    const { editor, rewrite } = await startWithResult();
+    rewrite.close();
+    editor.typeText('!');
+    await flushPendingWork();
+    const readHostText = jest.spyOn(editor, 'readHostText');
+
+    editor.typeText('!');
+
+    expect(readHostText).not.toHaveBeenCalled();
+  });
+
   it('clears its text when another field takes focus', async () => {
     const { phone, getText } = await startWithEditedResult();
 

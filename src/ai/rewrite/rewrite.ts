@@ -13,8 +13,6 @@ export interface DraftPreview {
 
 const NO_PREVIEW: DraftPreview = { text: '', failure: null };
 
-export type Rewrite = ReturnType<typeof createRewrite>;
-
 /** Rewrites the field's text into a buffer that the user edits before using it. */
 export function createRewrite(dependencies: AiDependencies) {
   const { editor, preferences } = dependencies;
@@ -28,6 +26,12 @@ export function createRewrite(dependencies: AiDependencies) {
   function hasEdits(): boolean {
     const { result } = flow.state.getState();
     return result !== null && buffer.state.getState().text !== result.output;
+  }
+
+  function discardStaleResult(): void {
+    if (flow.isStale.getState() && !hasEdits()) {
+      flow.reset();
+    }
   }
 
   async function updatePreview(): Promise<void> {
@@ -55,6 +59,12 @@ export function createRewrite(dependencies: AiDependencies) {
       editor.focusBuffer(null);
     }
   });
+  // While a result is held, every key reads the field.
+  flow.isStale.subscribe(() => {
+    if (!isOpen) {
+      discardStaleResult();
+    }
+  });
   editor.onHostEdit(updatePreview);
 
   return {
@@ -73,14 +83,13 @@ export function createRewrite(dependencies: AiDependencies) {
     async open(): Promise<void> {
       isOpen = true;
       await Promise.all([updatePreview(), flow.checkField()]);
-      if (flow.isStale.getState() && !hasEdits()) {
-        flow.reset();
-      }
+      discardStaleResult();
     },
 
     close(): void {
       isOpen = false;
       flow.cancel();
+      discardStaleResult();
       preview.setState(NO_PREVIEW);
       isConfirming.setState(false);
     },

@@ -6,10 +6,15 @@ const ASCII_TOKEN = /^[!-~]+$/;
 /** One word as it appears in a chat: `Hola`, `merci!`, `c'est`, `"ciao"`. */
 const PLAIN_WORD = /^["'(]?[a-z]+(?:'[a-z]+)?[.,!?"')]*$/i;
 
-/** True for one ASCII token with a digit or a symbol inside it: a password, a code or a link. */
-export function looksLikeSecret(text: string): boolean {
-  const token = text.trim();
-  return ASCII_TOKEN.test(token) && !PLAIN_WORD.test(token);
+const LETTER = /\p{L}/u;
+
+function isWord(token: string): boolean {
+  return ASCII_TOKEN.test(token) ? PLAIN_WORD.test(token) : LETTER.test(token);
+}
+
+/** False for a password, a code, a link, a card number or emoji alone. */
+export function containsWord(text: string): boolean {
+  return text.split(/\s+/).some(isWord);
 }
 
 export function isTranslatable(clip: CopiedText | null): clip is CopiedText {

@@ -85,6 +85,18 @@ describe('automatic translation', () => {
     },
   );
 
+  it.each([
+    ['a card number', '4111 1111 1111 1111'],
+    ['a bank account', 'DE89 3704 0044 0532 0130 00'],
+    ['emoji alone', '👍🎉'],
+  ])('does not send %s', async (_kind, text) => {
+    const { copyText, getAiRequests } = await startWithModeOn();
+
+    await copyText(text);
+
+    expect(getAiRequests()).toEqual([]);
+  });
+
   it('shows the newer of two clips when the older response arrives last', async () => {
     const { ai, copyText, deferOutput, respondWith } = await startWithModeOn();
     const deliverOlderOutput = deferOutput();
@@ -262,6 +274,18 @@ describe('the card', () => {
     phone.focusField();
 
     expect(ai.incoming.state.getState().result?.text).toBe(TRANSLATION);
+  });
+
+  it('gives way to the offer when its reason is resolved', async () => {
+    const { ai, phone, copyText, signIn } = await startWithModeOn();
+    phone.api.respond('POST /ai', { status: 401 });
+    phone.api.respond('POST /auth/refresh', { status: 401 });
+    await copyText(MESSAGE);
+
+    await signIn();
+
+    expect(ai.incoming.state.getState().failure).toBeNull();
+    expect(ai.incoming.isOffered.getState()).toBe(true);
   });
 
   it('retries a failed request', async () => {

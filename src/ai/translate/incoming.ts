@@ -4,15 +4,13 @@ import type { CopiedText } from '../../clipboard/types';
 import type { AiDependencies } from '../dependencies';
 import { createRequestFlow } from '../request-flow';
 import { type LimitedText, truncateToLimit } from '../text-limit';
-import { isRecent, isTranslatable, looksLikeSecret } from './clip-policy';
+import { containsWord, isRecent, isTranslatable } from './clip-policy';
 import { isLongEnoughToDetect } from './languages';
 
 export interface IncomingResult extends LimitedText {
   detectedLang: LanguageCode | null;
   targetLang: LanguageCode;
 }
-
-export type IncomingTranslation = ReturnType<typeof createIncomingTranslation>;
 
 /** Translates copied messages into the user's language. */
 export function createIncomingTranslation({
@@ -88,7 +86,7 @@ export function createIncomingTranslation({
       access.reasons.getState().translate === null &&
       !wasRequested(clip) &&
       !isDismissed(clip) &&
-      !looksLikeSecret(clip.text)
+      containsWord(clip.text)
     );
   }
 
@@ -115,6 +113,14 @@ export function createIncomingTranslation({
   }
 
   flow.state.subscribe(updateOffer);
+  // A card must not ask for a sign-in or an upgrade that has since happened.
+  access.reasons.subscribe((reasons, previous) => {
+    const hasGateOpened =
+      reasons.translate === null && previous.translate !== null;
+    if (hasGateOpened && flow.state.getState().failure !== null) {
+      flow.cancel();
+    }
+  });
   for (const store of [
     clipboard.copiedText,
     keyboardWindow.state,

@@ -2,8 +2,6 @@ import type { AiDependencies } from '../dependencies';
 import { createRequestFlow } from '../request-flow';
 import { type LimitedText, truncateToLimit } from '../text-limit';
 
-export type MeaningCheck = ReturnType<typeof createMeaningCheck>;
-
 /** Translates the translated reply back. The request does not contain the original. */
 export function createMeaningCheck({
   core,
@@ -20,7 +18,6 @@ export function createMeaningCheck({
 
   return {
     state: flow.state,
-    cancel: flow.cancel,
     reset: flow.reset,
 
     async check(): Promise<void> {

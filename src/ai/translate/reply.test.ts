@@ -143,6 +143,20 @@ describe('during the request', () => {
     expect(ai.reply.isStale.getState()).toBe(true);
   });
 
+  it('an edit that is taken back lets Translate apply the same result', async () => {
+    const { ai, editor, field, deliverOutput, getAiRequests } =
+      await startWithPendingRequest();
+    editor.typeText('!');
+    await deliverOutput(OUTPUT);
+    editor.deleteBackward();
+    await flushPendingWork();
+
+    await ai.reply.translate();
+
+    expect(field.getText()).toBe(OUTPUT);
+    expect(getAiRequests()).toHaveLength(1);
+  });
+
   it('a host edit that was never reported is kept', async () => {
     const { field, deliverOutput } = await startWithPendingRequest();
 

@@ -1,11 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import type { LanguageCode } from '../../api/types';
+import type { Formality, LanguageCode } from '../../api/types';
 import type { AiDependencies } from '../dependencies';
-import { createDraftFlow } from '../draft-flow';
+import { createDraftFlow, type DraftResult } from '../draft-flow';
 import { AiError } from '../failure';
 import { resolveTheirLanguage } from './languages';
-
-export type ReplyTranslation = ReturnType<typeof createReplyTranslation>;
 
 /** Replaces the user's reply with its translation. */
 export function createReplyTranslation(dependencies: AiDependencies) {
@@ -22,6 +20,36 @@ export function createReplyTranslation(dependencies: AiDependencies) {
       flow.cancel();
     }
   });
+
+  /** A result that arrived during an edit which the user has taken back needs no second request. */
+  function findReusableResult(
+    targetLang: LanguageCode,
+    formality: Formality,
+  ): DraftResult | null {
+    const { result } = flow.state.getState();
+    const isReusable =
+      !flow.isStale.getState() &&
+      result?.request.targetLang === targetLang &&
+      result.request.formality === formality;
+    return isReusable ? result : null;
+  }
+
+  function requestTranslation(
+    targetLang: LanguageCode,
+    formality: Formality,
+  ): Promise<DraftResult | null> {
+    const sourceLang = core.languagePair.getState().myLang;
+    flow.reset();
+    return flow.run(text => {
+      if (
+        text === lastTranslation?.text &&
+        targetLang === lastTranslation.targetLang
+      ) {
+        throw new AiError('alreadyTranslated');
+      }
+      return { feature: 'translate', text, sourceLang, targetLang, formality };
+    });
+  }
 
   return {
     state: flow.state,
@@ -43,22 +71,9 @@ export function createReplyTranslation(dependencies: AiDependencies) {
       if (targetLang === null || flow.state.getState().isLoading) {
         return;
       }
-      flow.reset();
-      const result = await flow.run(text => {
-        if (
-          text === lastTranslation?.text &&
-          targetLang === lastTranslation.targetLang
-        ) {
-          throw new AiError('alreadyTranslated');
-        }
-        return {
-          feature: 'translate',
-          text,
-          sourceLang: pair.myLang,
-          targetLang,
-          formality,
-        };
-      });
+      const result =
+        findReusableResult(targetLang, formality) ??
+        (await requestTranslation(targetLang, formality));
       if (result !== null && (await flow.apply(result.output))) {
         const text = result.output.trim();
         // After Undo of an output that equals its input, the field holds the user's own text.

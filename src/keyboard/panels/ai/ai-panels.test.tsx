@@ -60,6 +60,41 @@ describe('the screen reader hears', () => {
   });
 });
 
+describe('Grammar', () => {
+  it('announces no failure while it opens', async () => {
+    await renderKeyboard('i has went home', 'I went home');
+
+    await pressButton('Grammar');
+    await screen.findByText('2 corrections');
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+      'Type a message first',
+    );
+  });
+
+  it('sends no second request after a visit to another panel', async () => {
+    const { phone } = await renderKeyboard('i has went home', 'I went home');
+    await pressButton('Grammar');
+    await screen.findByText('2 corrections');
+    await pressButton('Rewrite');
+
+    await pressButton('Grammar');
+    await screen.findByText('2 corrections');
+
+    expect(phone.api.getRequestBodies('POST /ai')).toHaveLength(1);
+  });
+
+  it('returns to the keys when the message is sent', async () => {
+    const { field } = await renderKeyboard('i has went home', 'I went home');
+    await pressButton('Grammar');
+    await screen.findByText('2 corrections');
+
+    await act(() => field.setText(''));
+
+    expect(await screen.findByTestId('suggestion-strip')).toBeOnTheScreen();
+  });
+});
+
 describe('the lock screen', () => {
   it('hides the incoming card', async () => {
     const { phone } = await renderKeyboard('', 'See you tomorrow');

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { DraftResult } from '../../../ai/draft-flow';
 import { computeWordDiff } from '../../../ai/grammar/word-diff';
+import { isIdle } from '../../../ai/request-flow';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -32,10 +33,9 @@ function formatCorrectionCount(count: number | null): string {
 
 interface CorrectionsProps {
   result: DraftResult;
-  onClose: () => void;
 }
 
-function Corrections({ result, onClose }: CorrectionsProps) {
+function Corrections({ result }: CorrectionsProps) {
   const { grammar } = useAi();
   const isStale = useStore(grammar.isStale);
   const { parts, correctionCount } = useMemo(
@@ -48,21 +48,19 @@ function Corrections({ result, onClose }: CorrectionsProps) {
     correctionCount === 0 ? null : `${heading}. ${result.output}`,
   );
 
-  async function applyCorrections() {
-    if (await grammar.apply()) {
-      onClose();
-    }
-  }
-
   if (correctionCount === 0) {
     return (
       <>
         <StatusCard
-          icon={<Icon glyph={CircleCheck} size={28} tone="success" />}
+          icon={<Icon glyph={CircleCheck} tone="success" />}
           title={t('grammar.nothingToFix')}
           detail={t('grammar.nothingToFixDetail')}
         >
-          <Button size="chip" label={t('ai.backToKeys')} onPress={onClose} />
+          <Button
+            size="chip"
+            label={t('ai.backToKeys')}
+            onPress={grammar.reset}
+          />
         </StatusCard>
         <PanelNote feature="grammar" text={t('ai.mistakes')} />
       </>
@@ -85,7 +83,7 @@ function Corrections({ result, onClose }: CorrectionsProps) {
           variant="secondary"
           className="flex-1"
           label={t('ai.dismiss')}
-          onPress={onClose}
+          onPress={grammar.reset}
         />
         {isStale ? (
           <CopyButton className="flex-1" text={result.output} />
@@ -94,7 +92,7 @@ function Corrections({ result, onClose }: CorrectionsProps) {
             className="flex-1"
             glyph={Check}
             label={t('grammar.apply')}
-            onPress={applyCorrections}
+            onPress={grammar.apply}
           />
         )}
       </PanelFooter>
@@ -105,26 +103,28 @@ function Corrections({ result, onClose }: CorrectionsProps) {
 export function GrammarPanel() {
   const { activePanel } = useKeyboard();
   const { grammar } = useAi();
-  const { isLoading, failure, result } = useStore(grammar.state);
-  const closePanel = () => activePanel.setState(null);
+  const state = useStore(grammar.state);
+  const { isLoading, failure, result } = state;
 
   useLayoutEffect(() => {
-    grammar.check();
-    return grammar.reset;
+    grammar.open();
+    return grammar.close;
   }, [grammar]);
+
+  // Apply, Dismiss, Cancel and the host's Send all leave nothing to show.
+  useEffect(() => {
+    if (isIdle(grammar.state.getState())) {
+      activePanel.setState(null);
+    }
+  }, [state, grammar, activePanel]);
 
   return (
     <View className="flex-1 gap-2 px-2 pb-2 pt-1">
       {isLoading && (
-        <LoadingCard title={t('grammar.loading')} onCancel={closePanel} />
+        <LoadingCard title={t('grammar.loading')} onCancel={grammar.reset} />
       )}
-      {result && <Corrections result={result} onClose={closePanel} />}
-      {!isLoading && !result && (
-        <FailureCard
-          failure={failure ?? 'emptyField'}
-          onRetry={grammar.check}
-        />
-      )}
+      {failure && <FailureCard failure={failure} onRetry={grammar.check} />}
+      {result && <Corrections result={result} />}
     </View>
   );
 }
