@@ -12,7 +12,7 @@ import {
 } from './entry-table';
 import { MAX_TEXT_LENGTH } from './limits';
 import { encryptClip, encryptText, isStorableText } from './new-entry';
-import { createTaskQueue } from './task-queue';
+import { createTaskQueue } from '../services/task-queue';
 import type { ClipboardHistory, HistoryState, ObservedClip } from './types';
 
 const NO_ENTRIES = { pinned: [], recent: [] };

@@ -8,8 +8,7 @@ interface CardProps {
 }
 
 export function Card({ children }: CardProps) {
-  const { hasOutlines } = useTheme();
-  const outlineClass = hasOutlines ? 'border border-border' : '';
+  const { outlineClass } = useTheme();
   return (
     <View className={`overflow-hidden rounded-2xl bg-card ${outlineClass}`}>
       {Children.toArray(children)

@@ -8,8 +8,7 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = 'mutedText' }: PillProps) {
-  const { hasOutlines } = useTheme();
-  const outlineClass = hasOutlines ? 'border border-border' : '';
+  const { outlineClass } = useTheme();
   return (
     <View
       className={`shrink rounded-full bg-control px-2.5 py-0.5 ${outlineClass}`}

@@ -20,6 +20,9 @@ import { TranslationBar } from './panels/translate/TranslationBar';
 import { SuggestionStrip } from './suggestions/SuggestionStrip';
 import { Toolbar } from './toolbar/Toolbar';
 
+/** In dp: an answer gets about the height that its question and the keys had. */
+const ANSWER_EXTRA_HEIGHT = 100;
+
 /** A switch rather than a table, so that Metro evaluates a panel's modules on first use. */
 function renderPanel(panelId: PanelId | null): ReactNode {
   switch (panelId) {
@@ -50,6 +53,7 @@ export function KeyboardBody() {
   const focusedBuffer = useStore(editor.focusedBuffer);
   const areKeysVisible = panelId === null || focusedBuffer !== null;
   const isStripVisible = areKeysVisible && focusedBuffer?.kind !== 'search';
+  const height = panelHeight + (panelId === 'ask' ? ANSWER_EXTRA_HEIGHT : 0);
 
   function handlePanelError() {
     activePanel.setState(null);
@@ -63,7 +67,7 @@ export function KeyboardBody() {
       </ErrorBoundary>
       <View
         className={isCompact && areKeysVisible ? 'shrink-0' : 'shrink'}
-        style={areKeysVisible ? undefined : { height: panelHeight }}
+        style={areKeysVisible ? undefined : { height }}
       >
         <ErrorBoundary key={panelId} fallback={null} onError={handlePanelError}>
           {renderPanel(panelId)}

@@ -14,6 +14,8 @@ export interface Theme {
   colors: Palette;
   /** Cards and keys match the background, so they need a border. */
   hasOutlines: boolean;
+  /** That border as classes; empty without outlines. */
+  outlineClass: string;
   variables: ReturnType<typeof vars>;
 }
 
@@ -23,10 +25,12 @@ function createTheme(name: ThemeName): Theme {
     `--color-${token}`,
     color,
   ]);
+  const hasOutlines = name === 'highVisibility';
   return {
     name,
     colors,
-    hasOutlines: name === 'highVisibility',
+    hasOutlines,
+    outlineClass: hasOutlines ? 'border border-border' : '',
     variables: vars(Object.fromEntries(variables)),
   };
 }

@@ -11,7 +11,7 @@ import { useKeyboard } from '../keyboard-context';
 import { useKeyboardMetrics } from '../metrics';
 import { useAi } from '../panels/ai/ai-context';
 import { createFailureNotice } from '../panels/ai/failure-notice';
-import { FittedRow } from '../panels/ai/FittedRow';
+import { FittedRow } from '../panels/shared/FittedRow';
 import { useGate } from '../panels/ai/use-gate';
 import { ToolbarButton } from './ToolbarButton';
 

@@ -26,8 +26,7 @@ export function FailureCard({ failure, onRetry, exit }: FailureCardProps) {
       icon={
         <Icon
           glyph={isAboutField ? TextCursorInput : CircleAlert}
-          size={24}
-          tone={isAboutField ? 'mutedText' : 'warning'}
+          tone={isAboutField ? 'accent' : 'warning'}
         />
       }
       title={t(`failure.${failure}`)}

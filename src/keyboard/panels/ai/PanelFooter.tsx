@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardMetrics } from '../../metrics';
-import { FittedRow } from './FittedRow';
+import { FittedRow } from '../shared/FittedRow';
 import { PanelNote } from './PanelNote';
 
 const MIN_ROW_WIDTH = 340;

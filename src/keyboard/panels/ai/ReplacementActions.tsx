@@ -3,7 +3,7 @@ import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { CheckMeaningButton } from '../translate/CheckMeaningButton';
 import { useAi } from './ai-context';
-import { FittedRow } from './FittedRow';
+import { FittedRow } from '../shared/FittedRow';
 import { UndoButton } from './UndoButton';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { PanelCard } from './PanelCard';
+import { PanelCard } from '../shared/PanelCard';
 
 interface ScrollCardProps {
   children: ReactNode;

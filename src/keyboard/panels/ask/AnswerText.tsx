@@ -10,7 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { isRightToLeftText } from '../../../languages/scripts';
 import type { Palette } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { DirectionalText } from '../ai/DirectionalText';
+import { DirectionalText } from '../shared/DirectionalText';
 
 const BLOCK_GAP = 6;
 

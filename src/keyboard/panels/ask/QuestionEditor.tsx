@@ -9,7 +9,7 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FittedRow } from '../ai/FittedRow';
+import { FittedRow } from '../shared/FittedRow';
 import { PanelNote } from '../ai/PanelNote';
 
 const BUTTON_ROW_WIDTH = 360;

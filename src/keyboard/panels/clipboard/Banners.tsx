@@ -20,8 +20,7 @@ interface BannerProps {
 }
 
 function Banner({ glyph, message, actionLabel, onAction }: BannerProps) {
-  const { hasOutlines } = useTheme();
-  const outlineClass = hasOutlines ? 'border border-border' : '';
+  const { outlineClass } = useTheme();
   return (
     <View
       className={`mb-1 mt-1 min-h-12 flex-row items-center gap-2.5 rounded-xl bg-card py-1.5 pl-3 pr-1.5 ${outlineClass}`}

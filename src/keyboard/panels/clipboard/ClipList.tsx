@@ -9,9 +9,10 @@ import {
 import type { HistoryState } from '../../../clipboard/types';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
-import { SectionTitle } from '../picker/SectionTitle';
+import { SectionTitle } from '../shared/SectionTitle';
 import { ScreenshotAccessBanner, UnsavedClipBanner } from './Banners';
 import { ClipTile } from './ClipTile';
 import {
@@ -22,7 +23,7 @@ import {
   type PanelItem,
   type PanelRow,
 } from './panel-rows';
-import { PanelMessage } from './PanelMessage';
+import { PanelMessage } from '../shared/PanelMessage';
 import { usePaste } from './use-paste';
 import { useScreenshots } from './use-screenshots';
 
@@ -140,9 +141,9 @@ export function ClipList({ pinned, recent, onOpenActions }: ClipListProps) {
       }
       ListEmptyComponent={
         <PanelMessage
-          glyph={ClipboardIcon}
+          icon={<Icon glyph={ClipboardIcon} tone="accent" />}
           title={t('clipboard.empty.title')}
-          body={t('clipboard.empty.body')}
+          detail={t('clipboard.empty.body')}
         />
       }
       ListFooterComponent={

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { DirectionalText } from '../shared/DirectionalText';
 import { type EntryItem, getItemImage, type PanelItem } from './panel-rows';
 import { Thumbnail } from './Thumbnail';
 
@@ -28,7 +29,7 @@ interface ClipTileProps {
 }
 
 export function ClipTile({ item, onPress, onLongPress }: ClipTileProps) {
-  const { hasOutlines } = useTheme();
+  const { outlineClass } = useTheme();
   const image = getItemImage(item);
   const entryItem = item.kind === 'entry' ? item : null;
   const label = entryItem
@@ -37,7 +38,6 @@ export function ClipTile({ item, onPress, onLongPress }: ClipTileProps) {
   const openActions = entryItem ? () => onLongPress(entryItem) : undefined;
   const isDamaged = entryItem?.entry.kind === 'damaged';
   const heightClass = image ? 'min-h-[128px]' : 'min-h-[60px]';
-  const outlineClass = hasOutlines ? 'border border-border' : '';
 
   return (
     <Pressable
@@ -64,14 +64,13 @@ export function ClipTile({ item, onPress, onLongPress }: ClipTileProps) {
         </View>
       )}
       {!image && (
-        <AppText
+        <DirectionalText
+          text={label}
           size="label"
           tone={isDamaged ? 'mutedText' : 'text'}
           numberOfLines={2}
           className="flex-1"
-        >
-          {label}
-        </AppText>
+        />
       )}
       {item.kind === 'screenshot' && (
         <View className="absolute bottom-2 left-2 rounded-full bg-card px-2 py-0.5">

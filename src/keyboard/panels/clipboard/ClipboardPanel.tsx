@@ -10,12 +10,12 @@ import { Spinner } from '../../../components/Spinner';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
 import { playHaptic } from '../../keys/key-feedback';
-import { BottomRow } from '../picker/BottomRow';
+import { BottomRow } from '../shared/BottomRow';
 import { UnsavedClipBanner } from './Banners';
 import { ClipList } from './ClipList';
 import { EntryActions } from './EntryActions';
 import type { EntryItem } from './panel-rows';
-import { PanelMessage } from './PanelMessage';
+import { PanelMessage } from '../shared/PanelMessage';
 
 interface HistoryFailureProps {
   isKeyLost: boolean;
@@ -31,9 +31,9 @@ function HistoryFailure({ isKeyLost, onAction }: HistoryFailureProps) {
     >
       <UnsavedClipBanner />
       <PanelMessage
-        glyph={isKeyLost ? KeyRound : Lock}
+        icon={<Icon glyph={isKeyLost ? KeyRound : Lock} tone="warning" />}
         title={t(`clipboard.${reason}.title`)}
-        body={t(`clipboard.${reason}.body`)}
+        detail={t(`clipboard.${reason}.body`)}
       >
         <Button
           size="chip"
@@ -75,9 +75,9 @@ export function ClipboardPanel() {
         {status === 'loading' && <Spinner />}
         {status === 'screenLocked' && (
           <PanelMessage
-            glyph={Lock}
+            icon={<Icon glyph={Lock} tone="accent" />}
             title={t('clipboard.screenLocked.title')}
-            body={t('clipboard.screenLocked.body')}
+            detail={t('clipboard.screenLocked.body')}
           />
         )}
         {status === 'ready' && (
@@ -102,7 +102,7 @@ export function ClipboardPanel() {
         <AppText
           size="micro"
           tone="mutedText"
-          numberOfLines={1}
+          numberOfLines={2}
           className="shrink"
         >
           {t('clipboard.encrypted')}

@@ -2,14 +2,17 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
-import { PanelOverlay } from '../picker/PanelOverlay';
+import { DirectionalText } from '../shared/DirectionalText';
+import { FittedRow } from '../shared/FittedRow';
+import { PanelOverlay } from '../shared/PanelOverlay';
 import { describeEntry } from './ClipTile';
 import { type EntryItem, getEntryImage } from './panel-rows';
 import { Thumbnail } from './Thumbnail';
+
+const ACTION_ROW_WIDTH = 340;
 
 interface EntryActionsProps {
   item: EntryItem;
@@ -36,17 +39,19 @@ export function EntryActions({ item, onClose, onError }: EntryActionsProps) {
             <Thumbnail source={image} resizeMode="contain" />
           </View>
         ) : (
-          <AppText numberOfLines={4} className="shrink px-1">
-            {describeEntry(entry)}
-          </AppText>
+          <DirectionalText
+            text={describeEntry(entry)}
+            numberOfLines={4}
+            className="shrink px-1"
+          />
         )}
-        <View className="flex-row flex-wrap justify-end gap-2">
+        <FittedRow minWidth={ACTION_ROW_WIDTH} className="gap-2">
           <Button
             variant="link"
             size="chip"
             label={t('common.cancel')}
             onPress={onClose}
-            className="mr-auto"
+            className="mr-auto shrink"
           />
           <Button
             variant="secondary"
@@ -65,7 +70,7 @@ export function EntryActions({ item, onClose, onError }: EntryActionsProps) {
               }
             />
           )}
-        </View>
+        </FittedRow>
       </View>
     </PanelOverlay>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { Emoji } from '../../../emoji/types';
 import { t } from '../../../i18n';
-import { PanelOverlay } from '../picker/PanelOverlay';
+import { PanelOverlay } from '../shared/PanelOverlay';
 import { EmojiCell, type EmojiHandlers } from './EmojiCell';
 
 const SKIN_TONE_NUMBERS = [1, 2, 3, 4, 5] as const;

@@ -3,7 +3,7 @@ import {
   type CategoryId,
   type Emoji,
 } from '../../../emoji/types';
-import { SECTION_TITLE_HEIGHT } from '../picker/SectionTitle';
+import { SECTION_TITLE_HEIGHT } from '../shared/SectionTitle';
 
 export const CELL_SIZE = 44;
 

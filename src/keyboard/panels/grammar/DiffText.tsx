@@ -1,7 +1,7 @@
 import type { DiffPart } from '../../../ai/grammar/word-diff';
 import { AppText } from '../../../components/AppText';
 import { t } from '../../../i18n';
-import { DirectionalText } from '../ai/DirectionalText';
+import { DirectionalText } from '../shared/DirectionalText';
 
 /** Keeps a deletion apart from its replacement, which Arabic letters would otherwise join. */
 const THIN_SPACE = '\u2009';

@@ -14,7 +14,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FittedRow } from '../ai/FittedRow';
+import { FittedRow } from '../shared/FittedRow';
 
 /** In dp: how much of the previous chip stays in view beside the selected one. */
 const SCROLL_MARGIN = 48;
@@ -29,11 +29,11 @@ interface RewriteOptionsProps {
 export function RewriteOptions({ children }: RewriteOptionsProps) {
   const { editor } = useKeyboard();
   const { preferences } = useAi();
-  const { hasOutlines } = useTheme();
+  const { outlineClass } = useTheme();
   const { isCompact } = useKeyboardMetrics();
   const { tone, strength } = useStore(preferences);
   const toneList = useRef<ScrollViewInstance>(null);
-  const chipClass = `bg-control ${hasOutlines ? 'border border-border' : ''}`;
+  const chipClass = `bg-control ${outlineClass}`;
   const columnClass = isCompact ? 'flex-1' : '';
 
   /** Leaves editing, which brings the Rewrite button back. */

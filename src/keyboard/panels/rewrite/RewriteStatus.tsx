@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useAi } from '../ai/ai-context';
-import { DirectionalText } from '../ai/DirectionalText';
+import { DirectionalText } from '../shared/DirectionalText';
 import { FailureCard } from '../ai/FailureCard';
 import { LoadingCard } from '../ai/LoadingCard';
 import { PanelNote } from '../ai/PanelNote';
@@ -27,7 +27,7 @@ export function RewriteStatus() {
   if (isConfirming) {
     return (
       <StatusCard
-        icon={<Icon glyph={Pencil} size={24} tone="warning" />}
+        icon={<Icon glyph={Pencil} tone="warning" />}
         title={t('rewrite.confirm')}
         detail={t('rewrite.confirmDetail')}
       >

@@ -9,7 +9,7 @@ import { useAi } from '../ai/ai-context';
 
 export function CheckMeaningButton() {
   const { meaningCheck } = useAi();
-  const { hasOutlines } = useTheme();
+  const { outlineClass } = useTheme();
   const isUsed = useStore(
     meaningCheck.state,
     ({ isLoading, result }) => isLoading || result !== null,
@@ -20,9 +20,9 @@ export function CheckMeaningButton() {
       disabled={isUsed}
       onPress={meaningCheck.check}
       hitSlop={6}
-      className={`min-h-9 shrink flex-row items-center gap-2 rounded-full bg-control pl-3 pr-4 active:opacity-70 ${
-        hasOutlines ? 'border border-border' : ''
-      } ${isUsed ? 'opacity-40' : 'opacity-100'}`}
+      className={`min-h-9 shrink flex-row items-center gap-2 rounded-full bg-control pl-3 pr-4 active:opacity-70 ${outlineClass} ${
+        isUsed ? 'opacity-40' : 'opacity-100'
+      }`}
     >
       <Icon glyph={Eye} size={17} />
       <View className="shrink">

@@ -22,8 +22,8 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FittedRow } from '../ai/FittedRow';
-import { PanelCard } from '../ai/PanelCard';
+import { FittedRow } from '../shared/FittedRow';
+import { PanelCard } from '../shared/PanelCard';
 import { useBufferFocus } from '../ai/use-buffer-focus';
 import { LanguageOption } from './LanguageOption';
 

@@ -11,9 +11,9 @@ import { Spinner } from '../../../components/Spinner';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
-import { DirectionalText } from '../ai/DirectionalText';
+import { DirectionalText } from '../shared/DirectionalText';
 import { getRemedyLink } from '../ai/failure-notice';
-import { PanelCard } from '../ai/PanelCard';
+import { PanelCard } from '../shared/PanelCard';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { useRemainingLabel } from '../ai/use-remaining-label';
 

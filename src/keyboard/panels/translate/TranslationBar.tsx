@@ -8,7 +8,7 @@ import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FittedRow } from '../ai/FittedRow';
+import { FittedRow } from '../shared/FittedRow';
 import { useGate } from '../ai/use-gate';
 import { LanguageChips } from './LanguageChips';
 import { TranslationCards } from './TranslationCards';

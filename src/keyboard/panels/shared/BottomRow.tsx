@@ -16,8 +16,7 @@ export function RowKey({
   className = 'w-14 bg-modifierKey',
   ...props
 }: PressableProps) {
-  const { hasOutlines } = useTheme();
-  const outlineClass = hasOutlines ? 'border border-border' : '';
+  const { outlineClass } = useTheme();
   return (
     <Pressable
       role="button"
