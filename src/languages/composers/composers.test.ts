@@ -1,3 +1,5 @@
+import { disassemble } from 'es-hangul';
+import fc from 'fast-check';
 import { hangulComposer } from './hangul';
 import { tamilComposer } from './tamil';
 import { telexComposer } from './telex';
@@ -20,10 +22,24 @@ describe('Korean two-set input', () => {
     ],
     ['leaves repeated consonants apart', 'ㅋㅋㅋ', 'ㅋㅋㅋ'],
     ['leaves repeated vowels apart', 'ㅈㅛㅠㅠ', '죠ㅠㅠ'],
+    ['starts a syllable after a lone double vowel', 'ㅗㅏㄱㅏ', 'ㅘ가'],
     ['composes after Latin letters', 'PCㅂㅏㅇ', 'PC방'],
     ['appends a digit', 'ㅈㅔ1', '제1'],
   ])('%s', (_title, keys, expectedWord) => {
     expect(typeKeys(hangulComposer, keys)).toBe(expectedWord);
+  });
+
+  it('keeps every jamo of any key sequence', () => {
+    const key = fc.constantFrom(
+      ...'ㅂㅈㄷㄱㅅㅛㅕㅑㅐㅔㅁㄴㅇㄹㅎㅗㅓㅏㅣㅋㅌㅊㅍㅠㅜㅡㅃㅉㄸㄲㅆㅒㅖ',
+    );
+
+    fc.assert(
+      fc.property(fc.string({ unit: key }), keys => {
+        expect(disassemble(typeKeys(hangulComposer, keys))).toBe(keys);
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
   });
 
   it.each([
