@@ -104,7 +104,7 @@ export const INDIC_LAYOUTS = {
       ಲ: 'ೞ ಌ ೡ',
     },
     lettersLabel: 'ಕಖಗ',
-    labelScale: 0.85,
+    labelScale: 0.8,
   },
   ml: {
     rows: [
@@ -163,7 +163,7 @@ export const INDIC_LAYOUTS = {
     hasCase: false,
     alternates: { '்': 'ஃ', க: 'ஹ க்ஷ', ச: 'ஜ ஷ ஸ', ஸ: 'ஷ ஜ ஹ ஸ்ரீ ஶ' },
     lettersLabel: 'அஆஇ',
-    labelScale: 0.76,
+    labelScale: 0.68,
     composer: tamilComposer,
   },
   te: {
