@@ -33,9 +33,9 @@ export const EDIT = {
 
 export const SEARCH = {
   /** The most hypotheses kept after each tap. */
-  beamSize: 128,
+  beamSize: 96,
   /** Hypotheses that cost this much more than the best one are dropped. */
-  beamWidth: 1900,
+  beamWidth: 1700,
   /** How many of the beam's complete words are scored in context. */
   maxScoredWordCount: 12,
 };

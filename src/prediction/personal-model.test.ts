@@ -85,6 +85,14 @@ test('offers a habitual phrase', async () => {
   expect(predict('blorv').candidates).toContain('blorvex sprint review');
 });
 
+test('does not offer a forgotten phrase', async () => {
+  const { vocabulary, predict } = await openAfterTyping('blorvex review', 3);
+
+  await vocabulary.forgetWord('blorvex review');
+
+  expect(predict('blorv').candidates).not.toContain('blorvex review');
+});
+
 test('does not offer a learned offensive word', async () => {
   const { predict } = await openAfterTyping('holy shit', 5);
 

@@ -1,5 +1,5 @@
 import type { LanguageCode } from '../api/types';
-import type { Candidate } from './candidate';
+import { compareCosts, type Candidate } from './candidate';
 import { convertToCost, IMPOSSIBLE } from './costs';
 import { foldWord } from './folding';
 import { PERSONAL, RANKING } from './parameters';
@@ -13,6 +13,7 @@ export interface PersonalQuery {
   getPrefixCost(key: string): number;
 }
 
+const MAX_CANDIDATE_COUNT = 6;
 const NEXT_WORD_COUNT = 6;
 const COMPLETION_COUNT = 4;
 /** Words that share this many first letters with the typed word may be its correction. */
@@ -59,7 +60,7 @@ export function findPersonalCandidates(
   for (const { term, count } of findSimilarWords(vocabulary, typed)) {
     addCandidate(term, PERSONAL.wordProbability * Math.sqrt(count));
   }
-  return candidates;
+  return candidates.sort(compareCosts).slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Returns the words that follow most uses of `firstWord`, as `my way` can follow `on`. */

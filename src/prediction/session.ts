@@ -182,9 +182,10 @@ export class PredictionSession {
     const text = [first, ...entries]
       .map(word => this.applyPersonalCase(word.text))
       .join(' ');
-    return [
-      { ...first, text, cost: first.cost + PERSONAL.phrase, isComplete: false },
-    ];
+    const cost = first.cost + PERSONAL.phrase;
+    return this.isForgotten(text)
+      ? []
+      : [{ ...first, text, cost, isComplete: false }];
   }
 
   /** Returns what the dictionaries add to a learned word, which may lack its capitals. */
@@ -234,6 +235,7 @@ export class PredictionSession {
   }
 
   private isForgotten(text: string): boolean {
-    return text.split(' ').some(word => this.vocabulary.isForgotten(word));
+    const parts = text.includes(' ') ? [text, ...text.split(' ')] : [text];
+    return parts.some(part => this.vocabulary.isForgotten(part));
   }
 }
