@@ -1,7 +1,12 @@
 /** Writes the Licences screen's data and docs/third-party-notices.md. Run `npm run generate:licenses`. */
 import { writeFileSync } from 'node:fs';
 import { splitParagraphs } from './paragraphs';
-import { listAssets, listPackages, type Work } from './works';
+import {
+  listAndroidLibraries,
+  listAssets,
+  listPackages,
+  type Work,
+} from './works';
 
 const DATA_PATH = 'src/screens/settings/generated/licenses.json';
 const NOTICES_PATH = 'docs/third-party-notices.md';
@@ -27,9 +32,13 @@ function formatData(works: Work[]): string {
   )}\n]}\n`;
 }
 
-function formatNotices(assets: Work[], packages: Work[]): string {
+function formatNotices(
+  assets: Work[],
+  libraries: Work[],
+  packages: Work[],
+): string {
   const licenses = [...new Set(packages.map(({ license }) => license))].sort();
-  const formatAsset = ({ name, license, noticePath }: Work) =>
+  const formatNoticeLink = ({ name, license, noticePath }: Work) =>
     `- [${name}](../${noticePath}): ${license}`;
   const formatLicense = (license: string) => {
     const names = packages
@@ -41,7 +50,9 @@ function formatNotices(assets: Work[], packages: Work[]): string {
     '# Third-party notices',
     'The app includes the works below, and shows their full licence texts in Settings, under Licences. `npm run generate:licenses` writes this file and the data of that screen.',
     '## Fonts and data',
-    assets.map(formatAsset).join('\n'),
+    assets.map(formatNoticeLink).join('\n'),
+    '## Android libraries',
+    libraries.map(formatNoticeLink).join('\n'),
     '## npm packages',
     'These are the production packages of `package-lock.json`. Some, such as the bundler, only build the app.',
     ...licenses.map(formatLicense),
@@ -50,6 +61,7 @@ function formatNotices(assets: Work[], packages: Work[]): string {
 }
 
 const assets = listAssets();
+const libraries = listAndroidLibraries();
 const packages = listPackages();
-writeFileSync(DATA_PATH, formatData([...assets, ...packages]));
-writeFileSync(NOTICES_PATH, formatNotices(assets, packages));
+writeFileSync(DATA_PATH, formatData([...assets, ...libraries, ...packages]));
+writeFileSync(NOTICES_PATH, formatNotices(assets, libraries, packages));

@@ -41,11 +41,40 @@ const ASSETS = [
   { name: 'Inter', license: 'OFL-1.1', noticePath: 'assets/fonts/LICENSE.txt' },
 ];
 
+/** What Gradle and the NDK link into the app, grouped by licence. */
+const ANDROID_LIBRARIES = [
+  {
+    name: 'AndroidX, Kotlin, OkHttp and others',
+    license: 'Apache-2.0',
+    noticePath: 'android/licenses/apache-2.0.txt',
+  },
+  {
+    name: 'Hermes, Fresco and others',
+    license: 'MIT',
+    noticePath: 'android/licenses/mit.txt',
+  },
+  {
+    name: 'glog, Protocol Buffers and others',
+    license: 'BSD-3-Clause',
+    noticePath: 'android/licenses/bsd-3-clause.txt',
+  },
+  {
+    name: 'Boost',
+    license: 'BSL-1.0',
+    noticePath: 'android/licenses/bsl-1.0.txt',
+  },
+];
+
+function readNotice(work: Required<Omit<Work, 'text'>>): Work {
+  return { ...work, text: readFileSync(work.noticePath, 'utf8') };
+}
+
 export function listAssets(): Work[] {
-  return ASSETS.map(asset => ({
-    ...asset,
-    text: readFileSync(asset.noticePath, 'utf8'),
-  }));
+  return ASSETS.map(readNotice);
+}
+
+export function listAndroidLibraries(): Work[] {
+  return ANDROID_LIBRARIES.map(readNotice);
 }
 
 function readPackage(
