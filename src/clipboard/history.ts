@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '../services/services';
 import type { SqlStatement } from '../services/storage';
 import type { ReadonlyStore } from '../services/store';
+import { createTaskQueue } from '../services/task-queue';
 import type { ClipboardKey } from './clipboard-key';
 import { createEntryReader } from './entry-reader';
 import {
@@ -12,7 +13,6 @@ import {
 } from './entry-table';
 import { MAX_TEXT_LENGTH } from './limits';
 import { encryptClip, encryptText, isStorableText } from './new-entry';
-import { createTaskQueue } from '../services/task-queue';
 import type { ClipboardHistory, HistoryState, ObservedClip } from './types';
 
 const NO_ENTRIES = { pinned: [], recent: [] };

@@ -5,9 +5,9 @@ import type { EditorAttributes } from '../services/editor';
 import type { KeyboardWindowState } from '../services/keyboard-window';
 import type { Services } from '../services/services';
 import type { ReadonlyStore } from '../services/store';
+import { createTaskQueue } from '../services/task-queue';
 import { trimSplitSurrogate } from './clip-text';
 import { MAX_TEXT_LENGTH } from './limits';
-import { createTaskQueue } from '../services/task-queue';
 import type { ObservedClip } from './types';
 
 /** Holds the copy time, and nothing else, of the last clip copied in a protected field. */

@@ -11,8 +11,8 @@ import { useKeyboard } from '../keyboard-context';
 import { useKeyboardMetrics } from '../metrics';
 import { useAi } from '../panels/ai/ai-context';
 import { createFailureNotice } from '../panels/ai/failure-notice';
-import { FittedRow } from '../panels/shared/FittedRow';
 import { useGate } from '../panels/ai/use-gate';
+import { FittedRow } from '../panels/shared/FittedRow';
 import { ToolbarButton } from './ToolbarButton';
 
 const MIN_ROW_WIDTH = 340;

@@ -53,7 +53,7 @@ export const ai = {
   'translate.myLang': 'My language',
   'translate.chipLabel': '{side}: {language}',
   'translate.detect': 'Auto-detect',
-  'translate.detectDetail': 'From copied messages',
+  'translate.detectDetail': 'From messages',
   'translate.detected': 'auto',
   'translate.swap': 'Swap languages',
   'translate.hint': 'Copy a message to translate it. AI can make mistakes.',

@@ -23,15 +23,15 @@ export const clipboard = {
   'clipboard.privateClip': 'Your last copy is private, so it isn’t kept',
   'clipboard.longClip': 'Your last copy is too long to keep',
   'clipboard.empty.title': 'Nothing copied yet',
-  'clipboard.empty.body':
-    'Text and images you copy appear here.\nHold one to pin it.',
+  'clipboard.empty.detail':
+    'Text and images you copy appear here. Hold one to pin it.',
   'clipboard.locked.title': 'Clipboard history is locked',
-  'clipboard.locked.body':
+  'clipboard.locked.detail':
     'It can’t be opened right now.\nNothing has been deleted.',
   'clipboard.screenLocked.title': 'Unlock your phone',
-  'clipboard.screenLocked.body': 'Your copies are hidden on the lock screen.',
+  'clipboard.screenLocked.detail': 'Your copies are hidden on the lock screen.',
   'clipboard.keyLost.title': 'Saved items can’t be read',
-  'clipboard.keyLost.body':
+  'clipboard.keyLost.detail':
     'This phone no longer has the key that protected them. Start over to keep new copies.',
   'clipboard.keyLost.action': 'Delete and start over',
   'clipboard.screenshots.notChosen': 'See recent screenshots here',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
@@ -11,6 +11,9 @@ import { useTranslateReply } from '../translate/use-translate-reply';
 import { useAi } from './ai-context';
 import { createFailureNotice } from './failure-notice';
 import { ReplacementActions } from './ReplacementActions';
+
+/** The second half of a double tap on Undo must not accept the suggestion that replaces it. */
+const STRIP_PAUSE_MS = 500;
 
 interface AiActionStripProps {
   children: ReactNode;
@@ -27,9 +30,25 @@ export function AiActionStrip({ children }: AiActionStripProps) {
   const { replacement, undoExpiresAt } = useStore(replacements.state);
   const canCheckMeaning =
     isModeOn && replacement?.request.feature === 'translate';
+  const [isPaused, setIsPaused] = useState(false);
+  const strip = (
+    <View pointerEvents={isPaused ? 'none' : 'auto'}>{children}</View>
+  );
+
+  useEffect(() => {
+    if (isPaused) {
+      const timer = setTimeout(() => setIsPaused(false), STRIP_PAUSE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isPaused]);
+
+  function undoReplacement() {
+    setIsPaused(true);
+    replacements.restore();
+  }
 
   if (isPanelOpen) {
-    return children;
+    return strip;
   }
   if (failure !== null) {
     return (
@@ -53,12 +72,13 @@ export function AiActionStrip({ children }: AiActionStripProps) {
     );
   }
   if (replacement === null || (undoExpiresAt === null && !canCheckMeaning)) {
-    return children;
+    return strip;
   }
   return (
     <ReplacementActions
       undoExpiresAt={undoExpiresAt}
       canCheckMeaning={canCheckMeaning}
+      onUndo={undoReplacement}
     />
   );
 }

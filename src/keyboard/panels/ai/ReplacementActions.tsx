@@ -1,11 +1,10 @@
 import { AppText } from '../../../components/AppText';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
-import { CheckMeaningButton } from '../translate/CheckMeaningButton';
-import { useAi } from './ai-context';
 import { FittedRow } from '../shared/FittedRow';
+import { CheckMeaningButton } from '../translate/CheckMeaningButton';
 import { UndoButton } from './UndoButton';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 /** In dp: the width that both buttons and the short reminder need. */
 const FULL_ROW_WIDTH = 360;
@@ -13,14 +12,15 @@ const FULL_ROW_WIDTH = 360;
 interface ReplacementActionsProps {
   undoExpiresAt: number | null;
   canCheckMeaning: boolean;
+  onUndo: () => void;
 }
 
 /** The strip after AI output has replaced the user's text. */
 export function ReplacementActions({
   undoExpiresAt,
   canCheckMeaning,
+  onUndo,
 }: ReplacementActionsProps) {
-  const { replacements } = useAi();
   const { width } = useKeyboardMetrics();
   const hasBothButtons = undoExpiresAt !== null && canCheckMeaning;
   useAnnouncement(t('ai.replaced'));
@@ -30,7 +30,7 @@ export function ReplacementActions({
         <UndoButton
           key={undoExpiresAt}
           expiresAt={undoExpiresAt}
-          onPress={replacements.restore}
+          onPress={onUndo}
         />
       )}
       {canCheckMeaning && <CheckMeaningButton />}

@@ -95,6 +95,26 @@ describe('Grammar', () => {
   });
 });
 
+describe('a double tap on Undo', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('does not accept the suggestion that appears under the finger', async () => {
+    const { field } = await renderKeyboard('see you tom', 'hasta mañana');
+    await screen.findByRole(
+      'button',
+      { name: 'tomorrow' },
+      { timeout: 20_000 },
+    );
+    jest.useFakeTimers();
+    await pressButton('Translate reply');
+    await pressButton('Undo');
+
+    await pressButton('tomorrow');
+
+    expect(field.getText()).toBe('see you tom');
+  });
+});
+
 describe('the lock screen', () => {
   it('hides the incoming card', async () => {
     const { phone } = await renderKeyboard('', 'See you tomorrow');

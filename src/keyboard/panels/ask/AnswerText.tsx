@@ -72,7 +72,7 @@ const RULES: RenderRules = {
         isRightToLeftText(getNodeText(node)) ? 'flex-row-reverse' : 'flex-row'
       }
     >
-      <AppText tone="mutedText" className="min-w-6 px-0.5 text-center">
+      <AppText tone="mutedText" className="min-w-6 px-1 text-center">
         {node.attributes.marker}
       </AppText>
       <View className="flex-1 gap-1.5">{children}</View>

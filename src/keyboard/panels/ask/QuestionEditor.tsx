@@ -9,8 +9,8 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FittedRow } from '../shared/FittedRow';
 import { PanelNote } from '../ai/PanelNote';
+import { FittedRow } from '../shared/FittedRow';
 
 const BUTTON_ROW_WIDTH = 360;
 

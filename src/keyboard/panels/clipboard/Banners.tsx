@@ -1,7 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -10,7 +9,10 @@ import { openDestination } from '../../../core/core';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { FittedRow } from '../shared/FittedRow';
 import { usePaste } from './use-paste';
+
+const BANNER_WIDTH = 320;
 
 interface BannerProps {
   glyph: Glyph;
@@ -22,8 +24,9 @@ interface BannerProps {
 function Banner({ glyph, message, actionLabel, onAction }: BannerProps) {
   const { outlineClass } = useTheme();
   return (
-    <View
-      className={`mb-1 mt-1 min-h-12 flex-row items-center gap-2.5 rounded-xl bg-card py-1.5 pl-3 pr-1.5 ${outlineClass}`}
+    <FittedRow
+      minWidth={BANNER_WIDTH}
+      className={`my-1 min-h-12 gap-2.5 rounded-xl bg-card py-1.5 pl-3 pr-1.5 ${outlineClass}`}
     >
       <Icon glyph={glyph} size={18} tone="mutedText" />
       <AppText size="caption" className="flex-1">
@@ -35,7 +38,7 @@ function Banner({ glyph, message, actionLabel, onAction }: BannerProps) {
         label={actionLabel}
         onPress={onAction}
       />
-    </View>
+    </FittedRow>
   );
 }
 

@@ -12,6 +12,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
+import { PanelMessage } from '../shared/PanelMessage';
 import { SectionTitle } from '../shared/SectionTitle';
 import { ScreenshotAccessBanner, UnsavedClipBanner } from './Banners';
 import { ClipTile } from './ClipTile';
@@ -23,7 +24,6 @@ import {
   type PanelItem,
   type PanelRow,
 } from './panel-rows';
-import { PanelMessage } from '../shared/PanelMessage';
 import { usePaste } from './use-paste';
 import { useScreenshots } from './use-screenshots';
 
@@ -143,7 +143,7 @@ export function ClipList({ pinned, recent, onOpenActions }: ClipListProps) {
         <PanelMessage
           icon={<Icon glyph={ClipboardIcon} tone="accent" />}
           title={t('clipboard.empty.title')}
-          detail={t('clipboard.empty.body')}
+          detail={t('clipboard.empty.detail')}
         />
       }
       ListFooterComponent={

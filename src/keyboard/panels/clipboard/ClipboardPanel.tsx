@@ -11,11 +11,11 @@ import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
 import { playHaptic } from '../../keys/key-feedback';
 import { BottomRow } from '../shared/BottomRow';
+import { PanelMessage } from '../shared/PanelMessage';
 import { UnsavedClipBanner } from './Banners';
 import { ClipList } from './ClipList';
 import { EntryActions } from './EntryActions';
 import type { EntryItem } from './panel-rows';
-import { PanelMessage } from '../shared/PanelMessage';
 
 interface HistoryFailureProps {
   isKeyLost: boolean;
@@ -33,7 +33,7 @@ function HistoryFailure({ isKeyLost, onAction }: HistoryFailureProps) {
       <PanelMessage
         icon={<Icon glyph={isKeyLost ? KeyRound : Lock} tone="warning" />}
         title={t(`clipboard.${reason}.title`)}
-        detail={t(`clipboard.${reason}.body`)}
+        detail={t(`clipboard.${reason}.detail`)}
       >
         <Button
           size="chip"
@@ -77,7 +77,7 @@ export function ClipboardPanel() {
           <PanelMessage
             icon={<Icon glyph={Lock} tone="accent" />}
             title={t('clipboard.screenLocked.title')}
-            detail={t('clipboard.screenLocked.body')}
+            detail={t('clipboard.screenLocked.detail')}
           />
         )}
         {status === 'ready' && (

@@ -1,8 +1,10 @@
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { DirectionalText } from '../shared/DirectionalText';
@@ -12,7 +14,7 @@ import { describeEntry } from './ClipTile';
 import { type EntryItem, getEntryImage } from './panel-rows';
 import { Thumbnail } from './Thumbnail';
 
-const ACTION_ROW_WIDTH = 340;
+const ACTION_ROW_WIDTH = 300;
 
 interface EntryActionsProps {
   item: EntryItem;
@@ -46,13 +48,14 @@ export function EntryActions({ item, onClose, onError }: EntryActionsProps) {
           />
         )}
         <FittedRow minWidth={ACTION_ROW_WIDTH} className="gap-2">
-          <Button
-            variant="link"
-            size="chip"
-            label={t('common.cancel')}
-            onPress={onClose}
-            className="mr-auto shrink"
-          />
+          <View className="mr-auto">
+            <IconButton
+              size="compact"
+              glyph={X}
+              label={t('common.cancel')}
+              onPress={onClose}
+            />
+          </View>
           <Button
             variant="secondary"
             size="chip"

@@ -8,6 +8,7 @@ import { computeWordDiff } from '../../../ai/grammar/word-diff';
 import { isIdle } from '../../../ai/request-flow';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useKeyboard } from '../../keyboard-context';
@@ -19,7 +20,6 @@ import { PanelFooter } from '../ai/PanelFooter';
 import { PanelNote } from '../ai/PanelNote';
 import { ScrollCard } from '../ai/ScrollCard';
 import { StatusCard } from '../ai/StatusCard';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { DiffText } from './DiffText';
 
 function formatCorrectionCount(count: number | null): string {

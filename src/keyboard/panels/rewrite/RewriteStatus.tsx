@@ -5,12 +5,12 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useAi } from '../ai/ai-context';
-import { DirectionalText } from '../shared/DirectionalText';
 import { FailureCard } from '../ai/FailureCard';
 import { LoadingCard } from '../ai/LoadingCard';
 import { PanelNote } from '../ai/PanelNote';
 import { ScrollCard } from '../ai/ScrollCard';
 import { StatusCard } from '../ai/StatusCard';
+import { DirectionalText } from '../shared/DirectionalText';
 
 /** Every state of Rewrite except its result. */
 export function RewriteStatus() {

@@ -33,7 +33,11 @@ export function PanelMessage({
         {title}
       </AppText>
       {detail && (
-        <AppText size="caption" tone="mutedText" className="text-center">
+        <AppText
+          size="caption"
+          tone="mutedText"
+          className="max-w-[300px] text-center"
+        >
           {detail}
         </AppText>
       )}

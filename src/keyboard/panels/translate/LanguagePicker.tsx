@@ -22,9 +22,9 @@ import { BufferView } from '../../buffer/BufferView';
 import { useKeyboard } from '../../keyboard-context';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
+import { useBufferFocus } from '../ai/use-buffer-focus';
 import { FittedRow } from '../shared/FittedRow';
 import { PanelCard } from '../shared/PanelCard';
-import { useBufferFocus } from '../ai/use-buffer-focus';
 import { LanguageOption } from './LanguageOption';
 
 const MIN_FOUR_COLUMN_WIDTH = 600;

@@ -6,16 +6,16 @@ import type { RequestState } from '../../../ai/request-flow';
 import type { LimitedText } from '../../../ai/text-limit';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
 import { Spinner } from '../../../components/Spinner';
 import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
-import { DirectionalText } from '../shared/DirectionalText';
 import { getRemedyLink } from '../ai/failure-notice';
-import { PanelCard } from '../shared/PanelCard';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { useRemainingLabel } from '../ai/use-remaining-label';
+import { DirectionalText } from '../shared/DirectionalText';
+import { PanelCard } from '../shared/PanelCard';
 
 interface FailureRowProps {
   failure: AiFailure;

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { Icon } from '../../../components/Icon';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 
 interface MissingDetailsProps {
   details: readonly string[];

@@ -8,8 +8,8 @@ import { useCore } from '../../../core/CoreProvider';
 import { t } from '../../../i18n';
 import { useKeyboardMetrics } from '../../metrics';
 import { useAi } from '../ai/ai-context';
-import { FittedRow } from '../shared/FittedRow';
 import { useGate } from '../ai/use-gate';
+import { FittedRow } from '../shared/FittedRow';
 import { LanguageChips } from './LanguageChips';
 import { TranslationCards } from './TranslationCards';
 import { useTranslateReply } from './use-translate-reply';
@@ -59,7 +59,7 @@ export function TranslationBar() {
   }
   if (isCompact) {
     return (
-      <View className="flex-row items-center gap-2 px-2">
+      <View className="flex-row items-center gap-2 px-2 pb-1">
         <LanguageChips />
         <View className="flex-1">
           <TranslationCards />
