@@ -20,7 +20,7 @@ import { getDeletableWords } from './words';
 /** Types into the host field or the focused buffer. Every edit is sent before the call returns. */
 export interface EditorController extends PanelEditor {
   input: ReadonlyStore<InputState>;
-  /** True where auto-capitalise wants the next letter in upper case. */
+  /** True where auto-capitalise makes the next letter upper case. */
   isAutoShifted: ReadonlyStore<boolean>;
   /** Best first. Updated after the call that made an edit has returned. */
   suggestions: ReadonlyStore<readonly Suggestion[]>;

@@ -114,12 +114,13 @@ function allowsCorrection({ inputType }: EditorInfo): boolean {
     case INPUT_VARIATION.filter:
       return false;
     case INPUT_VARIATION.webText:
-      // A browser omits the flag for `autocorrect="off"`. Most apps omit it without meaning to.
+      // A browser omits the flag for `autocorrect="off"`. Apps omit it by default, so only here does it count.
       return (inputType & INPUT_FLAG.autoCorrect) !== 0;
     default:
+      // A message box that completes mentions also sets `autoComplete`.
       return (
         (inputType & INPUT_FLAG.autoComplete) === 0 ||
-        (inputType & (INPUT_FLAG.autoCorrect | INPUT_FLAG.multiLine)) !== 0
+        (inputType & INPUT_FLAG.multiLine) !== 0
       );
   }
 }

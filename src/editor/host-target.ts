@@ -116,7 +116,7 @@ export function createHostTarget(
   }
 
   function predictContext(before: string, after: string, offset: number): void {
-    const isRunningOut =
+    const isTooShort =
       context.isTruncated &&
       before.length < Math.min(MIN_CONTEXT_LENGTH, context.before.length);
     if (cursor !== null && (offset !== 0 || context.hasSelection)) {
@@ -135,7 +135,7 @@ export function createHostTarget(
       };
     }
     isReadOutdated = true;
-    if (isRunningOut) {
+    if (isTooShort) {
       readContext();
     }
   }

@@ -52,7 +52,7 @@ export function createSuggester({ services, settings, vocabulary }: Core) {
     try {
       return predictor?.predict(input) ?? NO_PREDICTION;
     } catch {
-      // A damaged dictionary must cost the user suggestions, not the Space key.
+      // Space must still type when the dictionary is damaged.
       return NO_PREDICTION;
     }
   }

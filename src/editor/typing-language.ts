@@ -21,7 +21,7 @@ export function createLanguageSelector({
   /** The globe key's choice in a field that prefers Latin letters. It is not stored. */
   let temporaryLanguage: TypingLanguageCode | null = null;
 
-  /** English is lent to a field that prefers Latin letters when no enabled layout types them. */
+  /** English is added for a field that prefers Latin letters when no enabled layout types them. */
   function listLanguages({ prefersLatin }: FieldTraits) {
     const { typingLanguages } = settings.getState();
     return prefersLatin && !typingLanguages.some(typesAscii)

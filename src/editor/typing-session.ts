@@ -150,19 +150,16 @@ export function createTypingSession(options: TypingSessionOptions) {
     lastSpaceTime = -Infinity;
     if (finished?.source === 'typed') {
       const { word, text, terminator } = finished;
-      if (text === word.typed) {
-        target.remove(terminator);
-      } else {
+      const isReverted = text !== word.typed;
+      if (isReverted) {
         target.replace(text + terminator, word.typed, '');
+      } else {
+        target.remove(terminator);
       }
-      typed =
-        composer?.reopensText === false
-          ? NO_TYPED_TEXT
-          : {
-              text: word.typed,
-              taps: word.taps,
-              isReverted: text !== word.typed,
-            };
+      const isReopened = composer?.reopensText ?? true;
+      typed = isReopened
+        ? { text: word.typed, taps: word.taps, isReverted }
+        : NO_TYPED_TEXT;
     } else {
       typed = deleteTypedText(target, composer, typed);
     }

@@ -1,9 +1,7 @@
 import type { LanguageCode } from '../../api/types';
-import {
-  capitalizeWord,
-  toLowerCase,
-  toUpperCase,
-} from '../../languages/casing';
+import { capitalizeWord, toLowerCase } from '../../languages/casing';
+import { foldWord } from '../folding';
+import { getLetterCase } from '../letter-case';
 import type { WordUse } from '../types';
 import type { WordRow } from './rows';
 
@@ -11,7 +9,6 @@ const MAX_WORD_LENGTH = 48;
 const MAX_CASE_VOTES = 3;
 const LETTER = /\p{L}/u;
 const WHITE_SPACE = /\s/;
-const LOWER_CASE_ASCII = /^[a-z']*$/;
 
 /** `hash * HASH_MULTIPLIER` stays below 2^53, so the arithmetic is exact. */
 const HASH_MODULUS = 2 ** 36 - 5;
@@ -25,20 +22,12 @@ export function isLearnable(word: string): boolean {
   );
 }
 
-/**
- * The stored lookup key: lower case, a straight apostrophe, and Hangul as jamo so that an
- * unfinished syllable is a prefix. Changing it needs a migration.
- */
+/** The stored lookup key. A change to `foldWord` therefore needs a migration. */
 export function getWordKey(
   word: string,
   language: LanguageCode = 'en',
 ): string {
-  if (LOWER_CASE_ASCII.test(word)) {
-    return word;
-  }
-  return toLowerCase(word.normalize('NFC'), language)
-    .replace(/\u2019/g, "'")
-    .replace(/[\uac00-\ud7a3]+/g, syllables => syllables.normalize('NFD'));
+  return foldWord(word, language);
 }
 
 /** The stored form of a forgotten word. Changing it needs a migration. */
@@ -52,14 +41,6 @@ export function hashWordKey(key: string): number {
 
 type CaseTally = Pick<WordRow, 'term' | 'caseVotes'>;
 
-function isAllCaps(word: string, language: LanguageCode): boolean {
-  return (
-    word.length > 1 &&
-    word === toUpperCase(word, language) &&
-    word !== toLowerCase(word, language)
-  );
-}
-
 /** A running majority vote over letter cases. Capitals that only start a sentence, or fill one, abstain. */
 export function tallyCase(
   tally: CaseTally | undefined,
@@ -72,8 +53,8 @@ export function tallyCase(
     word !== lowerCaseWord &&
     word === capitalizeWord(lowerCaseWord, language);
   const isEmphasis =
-    isAllCaps(word, language) &&
-    (previousWord === null || isAllCaps(previousWord, language));
+    getLetterCase(word) === 'upper' &&
+    (previousWord === null || getLetterCase(previousWord) === 'upper');
 
   if (isSentenceCase || isEmphasis) {
     return { term, caseVotes };
