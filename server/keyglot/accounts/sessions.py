@@ -16,6 +16,13 @@ from keyglot.core.errors import ApiError, ErrorCode
 from keyglot.live.notifications import notify_on_commit
 
 SESSION_ID_CLAIM = "sid"
+# Every request runs this, and compiling a QuerySet takes more CPU time than running it.
+SESSION_USER_SQL = """
+    SELECT account.id, account.email, account.is_verified
+    FROM accounts_user AS account
+    JOIN accounts_loginsession AS login_session ON login_session.user_id = account.id
+    WHERE login_session.id = %s AND account.is_active
+"""
 
 
 @dataclass(frozen=True)
@@ -45,10 +52,10 @@ def end_session(refresh_token: str) -> None:
 
 
 def get_session_user(session_id: str) -> User:
-    try:
-        return User.objects.get(login_sessions__id=session_id, is_active=True)
-    except User.DoesNotExist:
-        raise ApiError(ErrorCode.UNAUTHENTICATED) from None
+    user = next(iter(User.objects.raw(SESSION_USER_SQL, [session_id])), None)
+    if user is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
+    return user
 
 
 def read_session_id(token_class: type[Token], encoded_token: str) -> str:

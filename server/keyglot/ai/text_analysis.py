@@ -5,9 +5,8 @@ import re
 # `re` has no class for quotation marks, or for the combining marks that Indic vowels are.
 import regex
 
-ASCII_TOKEN = re.compile(r"[!-~]+")
-# What marks a link, e-mail address, @name, #tag, file name or code, which no language changes.
-IDENTIFIER_PART = re.compile(r"[@#_\d]|://|\w\.\w\w")
+# A link, e-mail address, @name, #tag, file name or code, which is the same in every language.
+IDENTIFIER = re.compile(r"(?<![!-~])[!-~]*?(?:[@#_0-9]|://|[a-z]\.[a-z]{2})[!-~]*")
 WORD = regex.compile(r"\p{L}[\p{L}\p{M}]*")
 # Thai, kana and Han, which are written without spaces.
 UNSPACED_LETTER = re.compile(r"[\u0e01-\u0e2e\u3041-\u30ff\u4e00-\u9fff]")
@@ -29,10 +28,7 @@ MIN_SENTENCE_UNSPACED_LETTER_COUNT = 8
 
 def extract_words(text: str) -> list[str]:
     """Returns the words outside links, handles and codes."""
-    prose = ASCII_TOKEN.sub(
-        lambda token: " " if IDENTIFIER_PART.search(token[0]) else token[0], text
-    )
-    return WORD.findall(prose)
+    return WORD.findall(IDENTIFIER.sub(" ", text))
 
 
 def is_too_short_to_detect(words: list[str]) -> bool:
@@ -44,7 +40,7 @@ def is_sentence(words: list[str]) -> bool:
     """Tells prose from "OK", a name or a link, which a translation may leave as it is."""
     if len(UNSPACED_LETTER.findall("".join(words))) >= MIN_SENTENCE_UNSPACED_LETTER_COUNT:
         return True
-    uncapitalized_words = {word for word in words if not word.istitle()}
+    uncapitalized_words = {word for word in set(words) if not word.istitle()}
     return (
         len(words) >= MIN_SENTENCE_WORD_COUNT
         and len(uncapitalized_words) >= MIN_SENTENCE_UNCAPITALIZED_WORD_COUNT

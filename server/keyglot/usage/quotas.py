@@ -5,10 +5,10 @@ return by themselves. Only a reservation that is still in the row can be committ
 also holds when the workers' clocks differ.
 """
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from keyglot.accounts.models import User
@@ -17,15 +17,19 @@ from keyglot.live.notifications import notify_on_commit
 from keyglot.usage.models import Quota
 
 RESERVATION_LIFETIME_SECONDS = 30
+# Each AI request runs this twice, and compiling a QuerySet takes more CPU time than running it.
+# A prepared `SELECT *` would fail after a migration adds a column.
+QUOTA_COLUMNS = ", ".join(str(field.column) for field in Quota._meta.concrete_fields)
+LOCK_QUOTA_SQL = f"SELECT {QUOTA_COLUMNS} FROM usage_quota WHERE user_id = %s FOR UPDATE"
 
 
 def get_quota(user: User) -> Quota:
-    return _read_current_quota(Quota.objects.all(), user)
+    return _read_current_quota(Quota.objects.filter(pk=user.pk), user)
 
 
 def lock_quota(user: User) -> Quota:
     """Returns the quota, locked until the enclosing transaction ends."""
-    return _read_current_quota(Quota.objects.select_for_update(), user)
+    return _read_current_quota(Quota.objects.raw(LOCK_QUOTA_SQL, [user.pk]), user)
 
 
 @transaction.atomic
@@ -60,12 +64,11 @@ def release_request(*, request_id: UUID, user: User) -> None:
         quota.save(update_fields=["reservations"])
 
 
-def _read_current_quota(quotas: QuerySet[Quota], user: User) -> Quota:
-    try:
-        quota = quotas.get(pk=user.pk)
-    except Quota.DoesNotExist:
+def _read_current_quota(query: Iterable[Quota], user: User) -> Quota:
+    quota = next(iter(query), None)
+    if quota is None:
         # The account was deleted during the request.
-        raise ApiError(ErrorCode.UNAUTHENTICATED) from None
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
     quota.user = user
     quota.advance_to(timezone.now())
     return quota
