@@ -64,6 +64,15 @@ def release_request(*, request_id: UUID, user: User) -> None:
         quota.save(update_fields=["reservations"])
 
 
+@transaction.atomic
+def refund_request(*, user: User, feature: str) -> None:
+    """Undoes `commit_request` for a result that was not sent."""
+    quota = lock_quota(user)
+    quota.set_used(feature, max(0, quota.get_used(feature) - 1))
+    quota.save()
+    notify_on_commit(user.pk)
+
+
 def _read_current_quota(query: Iterable[Quota], user: User) -> Quota:
     quota = next(iter(query), None)
     if quota is None:

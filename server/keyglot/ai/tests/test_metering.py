@@ -3,6 +3,7 @@ from uuid import UUID
 
 import pytest
 import requests
+from django.db import transaction
 
 from keyglot.usage.models import Quota
 from testing.api_client import TRANSLATION
@@ -132,6 +133,24 @@ def test_a_disconnect_cancels_the_model_call_and_is_not_counted(pro_client, mode
     wait_until(lambda: model.disconnect_count and not Quota.objects.get().reservations, 10)
 
     assert get_used_and_reserved() == (0, 0)
+
+
+def test_a_disconnect_during_the_commit_is_not_counted(pro_client, model, executor):
+    model.may_reply.clear()
+    future = executor.submit(pro_client.post, "/ai", TRANSLATION, timeout=3)
+    wait_until(lambda: model.requests)
+
+    with transaction.atomic():
+        # The row lock holds the commit until the client has timed out.
+        Quota.objects.select_for_update().get()
+        model.may_reply.set()
+        assert isinstance(future.exception(), requests.Timeout)
+        # The server handles the disconnect before it answers a later request.
+        pro_client.get("/health")
+
+    wait_until(lambda: get_used_and_reserved() == (0, 0), timeout_seconds=10)
+
+    assert pro_client.get_usage()["translateUsed"] == 0
 
 
 def test_deleting_the_account_during_a_request_is_a_401(pro_client, model, executor):
