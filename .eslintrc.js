@@ -113,6 +113,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['build/', 'server/', 'generated/', '.venv/', '/android/'],
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['App.tsx', 'src/**/*.ts', 'src/**/*.tsx'],
       excludedFiles: TEST_FILES,
