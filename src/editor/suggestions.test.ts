@@ -97,7 +97,7 @@ describe('suggestions', () => {
     ['shift', 'Thank ', '⇧', 'You'],
     ['caps lock', 'Thank ', '⇧⇧', 'YOU'],
     ['caps lock after one letter', 'Thank ', '⇧⇧y', 'YOU'],
-    ['a cancelled automatic capital', '', '⇧', 'the'],
+    ['a cancelled automatic capital', '', '⇧', 'it'],
   ])('follow %s', async (_name, text, keyText, expected) => {
     const { type, listSuggestions } = await startTestKeyboard({ text });
     jest.useFakeTimers();

@@ -39,16 +39,27 @@ class TrigramModel:
         )
         self.trigram_fallbacks = self._trigram_weights[self.trigram_contexts] * lower_order
 
-    def reweight(self, weights: FloatArray) -> "TrigramModel":
-        """Multiply the probability of token `t` by `weights[t]` and normalize every context."""
+    def reweight(
+        self, weights: FloatArray, pair_weights: FloatArray | None = None
+    ) -> "TrigramModel":
+        """Multiply the probability of token `t` by `weights[t]` and normalize every context.
+
+        `pair_weights[row]` also multiplies every n-gram that ends in that row of the bigram table.
+        """
+        plain_factors = weights[self.bigrams.tokens[:, 1]]
+        bigram_factors = plain_factors
+        trigram_factors = weights[self.trigrams.tokens[:, 2]]
+        if pair_weights is not None:
+            rows = self.bigrams.find_rows(self.trigrams.tokens[:, 1:])
+            bigram_factors = plain_factors * pair_weights
+            trigram_factors *= np.where(rows >= 0, pair_weights[rows], 1)
+
         unigram_total = float(self.unigrams @ weights)
-        bigram_factors = weights[self.bigrams.tokens[:, 1]]
         bigram_totals = self._bigram_weights * unigram_total + np.bincount(
             self.bigram_contexts,
-            bigram_factors * (self.bigrams.probabilities - self.bigram_fallbacks),
+            bigram_factors * self.bigrams.probabilities - plain_factors * self.bigram_fallbacks,
             len(self.unigrams),
         )
-        trigram_factors = weights[self.trigrams.tokens[:, 2]]
         trigram_totals = self._trigram_weights * bigram_totals[self.bigrams.tokens[:, 1]]
         trigram_totals += np.bincount(
             self.trigram_contexts,

@@ -1,5 +1,6 @@
 import pytest
 
+from keyglot_dictionary.english.chat_words import read_chat_words
 from keyglot_dictionary.english.misspellings import MisspellingDetector
 from keyglot_dictionary.english.offensive_words import is_offensive
 
@@ -27,3 +28,7 @@ def test_keeps_a_word_about_as_frequent_as_its_neighbour():
 )
 def test_flags_offensive_roots_but_not_lookalikes(word, expected):
     assert is_offensive(word, frozenset()) is expected
+
+
+def test_finds_a_product_name_by_its_lower_case_spelling():
+    assert read_chat_words()["tiktok"].text == "TikTok"

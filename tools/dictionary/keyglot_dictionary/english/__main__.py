@@ -5,6 +5,7 @@ from pathlib import Path
 
 from keyglot_dictionary.encoder import encode_dictionary
 from keyglot_dictionary.english.adaptation import adapt_ngrams
+from keyglot_dictionary.english.conversation import read_sentences
 from keyglot_dictionary.english.sphinx_model import read_sphinx_model
 from keyglot_dictionary.english.vocabulary import build_vocabulary
 from keyglot_dictionary.source import DictionarySource
@@ -17,7 +18,7 @@ _MAX_NGRAM_BYTES = 4_350_000
 def build_english_dictionary() -> bytes:
     model = read_sphinx_model()
     vocabulary = build_vocabulary(_PROJECT_DIRECTORY / "sources", model.frequencies)
-    ngrams = adapt_ngrams(model, vocabulary.words)
+    ngrams = adapt_ngrams(model, vocabulary.words, read_sentences())
     return encode_dictionary(
         DictionarySource("en", vocabulary.words, vocabulary.rare_words, ngrams, _MAX_NGRAM_BYTES)
     )

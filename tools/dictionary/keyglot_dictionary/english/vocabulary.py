@@ -7,6 +7,7 @@ from pathlib import Path
 
 import wordfreq
 
+from keyglot_dictionary.english.chat_words import read_chat_words
 from keyglot_dictionary.english.misspellings import MisspellingDetector
 from keyglot_dictionary.english.offensive_words import is_offensive, read_offensive_words
 from keyglot_dictionary.english.scowl import Spelling, read_spellings
@@ -28,14 +29,7 @@ _POSSESSIVE_RANK_PENALTY = 5
 _MAX_FRAGMENT_LENGTH = 2
 _FRAGMENT_DISCOUNT = 0.1
 _MIN_CONTRACTION_RATIO = 3
-# Model-labelled. The sources underrate these in chat, or list them only in capitals.
-_CHAT_WORDS = frozenset(
-    {"asap", "bc", "bday", "brb", "bros", "btw", "cuz", "da", "dat", "ew", "fr", "fyi", "imo"}
-    | {"k", "lol", "meta", "np", "ok", "omg", "omw", "pls", "plz", "pm", "r", "rn", "tho", "thx"}
-    | {"ttyl", "ty", "u", "ur", "xo", "xx"}
-)
 _CAPITALIZED_SHORT_WORDS = frozenset({"dr", "i", "jr", "mr"})
-_MIN_CHAT_FREQUENCY = 1e-5
 
 
 @dataclass(frozen=True)
@@ -49,8 +43,9 @@ def build_vocabulary(source_directory: Path, spoken: Mapping[str, float]) -> Voc
     spellings = read_spellings(source_directory / "scowl/usr/share/dict/scowl")
     offensive_words = read_offensive_words(source_directory / "naughty-words/en.json")
     frequencies = _remove_errors(_estimate_frequencies(spellings, spoken), spellings)
-    for word in _CHAT_WORDS:
-        frequencies[word] = max(frequencies.get(word, 0), _MIN_CHAT_FREQUENCY)
+    chat_words = read_chat_words()
+    for word, entry in chat_words.items():
+        frequencies[word] = max(frequencies.get(word, 0), entry.frequency)
 
     ranked = sorted(
         frequencies,
@@ -58,7 +53,7 @@ def build_vocabulary(source_directory: Path, spoken: Mapping[str, float]) -> Voc
     )
     words = [
         WordEntry(
-            _select_display_form(word, spellings),
+            chat_words[word].text if word in chat_words else _select_display_form(word, spellings),
             frequencies[word],
             is_offensive(word, offensive_words),
         )
@@ -129,7 +124,7 @@ def _select_display_form(word: str, spellings: Mapping[str, list[Spelling]]) -> 
     if word in _CAPITALIZED_SHORT_WORDS:
         return word.capitalize()
     variants = spellings.get(word, [])
-    if not variants or len(word) == 1 or word in _CHAT_WORDS:
+    if not variants or len(word) == 1:
         return word
     has_lower_case = any(other.text == word and other.size <= _ORDINARY_SIZE for other in variants)
     is_chemical_symbol = len(word) == _MAX_FRAGMENT_LENGTH and variants[0].text.istitle()
