@@ -102,7 +102,9 @@ export function Controls({ preview }: ControlsProps) {
           Copy the Spanish message, tap the message field, then Translate in the
           toolbar.
         </li>
-        <li>Type “Around 7pm” and tap the Translate button.</li>
+        <li>
+          Type “Around 7pm” on the on-screen keys and tap the Translate button.
+        </li>
       </ol>
       <LoginControls preview={preview} />
       <PhoneControls preview={preview} />
