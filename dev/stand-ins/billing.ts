@@ -5,10 +5,8 @@ import type {
   ProductId,
 } from '../../src/services/billing';
 
-export const BILLING_OUTCOMES = ['success', 'cancel', 'failure'] as const;
-
 export interface FakeBillingState {
-  outcome: (typeof BILLING_OUTCOMES)[number];
+  outcome: 'success' | 'cancel' | 'failure';
   /** What this phone knows. */
   entitlement: Entitlement | null;
   /** A purchase made on another phone, which only `restore` finds. */

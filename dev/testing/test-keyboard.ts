@@ -50,17 +50,17 @@ export async function startTestKeyboard({
   );
 
   /** Delivers the host's selection updates and waits for reads and suggestions. */
-  async function settle(): Promise<void> {
+  async function flushUpdates(): Promise<void> {
     phone.editor.deliverSelectionUpdates();
     await flushPromises();
   }
 
   /** Taps one key for each character of `keyText`. `⌫` is backspace and `⇧` is shift. */
   async function type(keyText: string): Promise<void> {
-    await settle();
+    await flushUpdates();
     for (const character of keyText) {
       keys.tap(keys.revealKey(character));
-      await settle();
+      await flushUpdates();
     }
   }
 
@@ -71,16 +71,16 @@ export async function startTestKeyboard({
   async function acceptSuggestion(text: string): Promise<void> {
     const suggestions = editor.suggestions.getState();
     editor.acceptSuggestion(suggestions[listSuggestions().indexOf(text)]);
-    await settle();
+    await flushUpdates();
   }
 
-  await settle();
+  await flushUpdates();
   return {
     ...model,
     phone,
     field,
     keys,
-    settle,
+    flushUpdates,
     type,
     listSuggestions,
     acceptSuggestion,

@@ -115,11 +115,13 @@ describe('changes by the host', () => {
   });
 
   test('still corrects a word whose selection updates arrive late', async () => {
-    const { field, keys, settle } = await startTestKeyboard({ text: 'see ' });
+    const { field, keys, flushUpdates } = await startTestKeyboard({
+      text: 'see ',
+    });
     keys.tap('t');
     keys.tap('e');
     keys.tap('h');
-    await settle();
+    await flushUpdates();
 
     keys.tap('space');
 
@@ -217,11 +219,11 @@ describe('a panel buffer', () => {
   });
 
   test('offers first words while it is empty', async () => {
-    const { settle, listSuggestions } = await startWithBuffer({
+    const { flushUpdates, listSuggestions } = await startWithBuffer({
       kind: 'prose',
     });
 
-    await settle();
+    await flushUpdates();
 
     expect(listSuggestions()).toContain('I');
   });
@@ -255,22 +257,22 @@ describe('onHostEdit', () => {
   }
 
   test('fires when the host clears the field', async () => {
-    const { field, settle, listener } = await startListening();
+    const { field, flushUpdates, listener } = await startListening();
 
     field.setText('');
-    await settle();
+    await flushUpdates();
 
     expect(listener).toHaveBeenCalledWith('host');
   });
 
   test('does not fire for replaceHostText', async () => {
-    const { editor, settle, listener } = await startListening();
+    const { editor, flushUpdates, listener } = await startListening();
 
     await editor.replaceHostText(
       { before: 'Hello', selected: '', after: '' },
       'Hola',
     );
-    await settle();
+    await flushUpdates();
 
     expect(listener).not.toHaveBeenCalled();
   });

@@ -141,7 +141,7 @@ test('corrects only the typed word after any such history', async () => {
   await fc.assert(
     fc.asyncProperty(steps, async sequence => {
       const { field } = await runSteps(keyboard, sequence);
-      await keyboard.settle();
+      await keyboard.flushUpdates();
       field.select(field.getText().length);
       await keyboard.type('1 ');
       const text = field.getText();

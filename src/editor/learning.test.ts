@@ -25,10 +25,10 @@ test('suggests a name in its own case after two uses', async () => {
 });
 
 test('stores learned words when the keyboard hides', async () => {
-  const { phone, type, hideKeyboard, settle } = await startRecording();
+  const { phone, type, hideKeyboard, flushUpdates } = await startRecording();
   await type('a zanzibarian zanzibarian ');
   hideKeyboard();
-  await settle();
+  await flushUpdates();
 
   const { core } = await startTestKeyboard({
     phoneOptions: { files: phone.files },
@@ -38,21 +38,23 @@ test('stores learned words when the keyboard hides', async () => {
 });
 
 test('records the last word of a message that the host sends', async () => {
-  const { field, type, settle, listRecordedWords } = await startRecording();
+  const { field, type, flushUpdates, listRecordedWords } =
+    await startRecording();
   await type('hi ⇧zanzibarian');
 
   field.setText('');
-  await settle();
+  await flushUpdates();
 
   expect(listRecordedWords()).toEqual(['Hi', 'Zanzibarian']);
 });
 
 test('does not record a last word that awaits correction', async () => {
-  const { field, type, settle, listRecordedWords } = await startRecording();
+  const { field, type, flushUpdates, listRecordedWords } =
+    await startRecording();
   await type('hi tomorow');
 
   field.setText('');
-  await settle();
+  await flushUpdates();
 
   expect(listRecordedWords()).toEqual(['Hi']);
 });

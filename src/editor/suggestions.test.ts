@@ -70,11 +70,11 @@ describe('suggestions', () => {
       'See you tomorrow ',
     ],
   ])('replace a word %s', async (_name, text, cursor, expected) => {
-    const { field, settle, acceptSuggestion } = await startTestKeyboard({
+    const { field, flushUpdates, acceptSuggestion } = await startTestKeyboard({
       text,
     });
     field.select(cursor);
-    await settle();
+    await flushUpdates();
 
     await acceptSuggestion('tomorrow');
 
@@ -82,11 +82,12 @@ describe('suggestions', () => {
   });
 
   test('replace the word around the caret of a buffer', async () => {
-    const { editor, settle, acceptSuggestion } = await startTestKeyboard();
+    const { editor, flushUpdates, acceptSuggestion } =
+      await startTestKeyboard();
     const buffer = createTextBuffer({ kind: 'prose' });
     editor.focusBuffer(buffer);
     buffer.state.setState({ text: 'See you tomorow ok', cursor: 11 });
-    await settle();
+    await flushUpdates();
 
     await acceptSuggestion('tomorrow');
 

@@ -18,7 +18,7 @@ export interface KeyboardMetrics {
   maxHeight: number;
 }
 
-export const STRIP_HEIGHT = 44;
+const STRIP_HEIGHT = 44;
 
 const COMPACT_STRIP_HEIGHT = 36;
 const COMPACT_SCREEN_HEIGHT = 480;

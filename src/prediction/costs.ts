@@ -11,7 +11,7 @@ export function convertToCost(probability: number): number {
   return Math.round(-Math.log(probability) * COST_PER_NAT);
 }
 
-export function convertToProbability(cost: number): number {
+function convertToProbability(cost: number): number {
   return Math.exp(-cost / COST_PER_NAT);
 }
 

@@ -64,17 +64,20 @@ export function startBackspaceGesture(
   let mode: 'tap' | 'repeat' | 'swipe' = 'tap';
   let wordCount = 0;
 
-  function repeat(intervalMs: number): void {
+  function repeatDelete(intervalMs: number): void {
     mode = 'repeat';
     keypad.pressKey(key);
     const nextIntervalMs = Math.max(
       MIN_REPEAT_INTERVAL_MS,
       intervalMs * REPEAT_ACCELERATION,
     );
-    context.startTimer(() => repeat(nextIntervalMs), intervalMs);
+    context.startTimer(() => repeatDelete(nextIntervalMs), intervalMs);
   }
 
-  context.startTimer(() => repeat(FIRST_REPEAT_INTERVAL_MS), REPEAT_START_MS);
+  context.startTimer(
+    () => repeatDelete(FIRST_REPEAT_INTERVAL_MS),
+    REPEAT_START_MS,
+  );
 
   return {
     getKey: () => key,
@@ -127,7 +130,7 @@ export function startModifierGesture(
     }, CAPS_LOCK_HOLD_MS);
   }
 
-  function end(isChangeTemporary: boolean): void {
+  function endGesture(isChangeTemporary: boolean): void {
     if (isShift) {
       keypad.setShiftHeld(false);
     }
@@ -161,9 +164,9 @@ export function startModifierGesture(
     },
     release() {
       slide?.release();
-      end(slide !== null || keypad.getTypedCount() > typedCount);
+      endGesture(slide !== null || keypad.getTypedCount() > typedCount);
     },
-    cancel: () => end(false),
+    cancel: () => endGesture(false),
   };
 }
 
