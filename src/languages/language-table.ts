@@ -75,7 +75,7 @@ export function getLanguageName(code: LanguageCode): string {
 }
 
 export function foldForSearch(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').trim().toLowerCase();
+  return text.trim().normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
 /** Languages whose name or native name contains `query`, names that start with it first. */

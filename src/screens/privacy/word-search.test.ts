@@ -8,7 +8,7 @@ it.each([
   ['anana', ['mañana']],
   ['.', ['a.b']],
 ])('answers "%s" with %j', (query, expectedTerms) => {
-  expect(createWordSearch()(WORDS, query).map(word => word.term)).toEqual(
+  expect(createWordSearch(WORDS)(query).map(word => word.term)).toEqual(
     expectedTerms,
   );
 });

@@ -1,26 +1,23 @@
 import { foldForSearch } from '../../languages/language-table';
 import type { LearnedWord } from '../../prediction/types';
 
-/** Returns a search that ignores case and accents. It folds each term once, on first use. */
-export function createWordSearch() {
-  const foldedTerms = new Map<string, string>();
+/** One call for all terms is several times faster than one for each. A term holds no whitespace. */
+function foldTerms(words: readonly LearnedWord[]): string[] {
+  return foldForSearch(words.map(word => word.term).join('\n')).split('\n');
+}
 
-  function getFoldedTerm(term: string): string {
-    let foldedTerm = foldedTerms.get(term);
-    if (foldedTerm === undefined) {
-      foldedTerm = foldForSearch(term);
-      foldedTerms.set(term, foldedTerm);
-    }
-    return foldedTerm;
-  }
+/** Returns a search of `words` that ignores case and accents. It folds them on first use. */
+export function createWordSearch(words: readonly LearnedWord[]) {
+  let cachedTerms: string[] | undefined;
 
-  return (
-    words: readonly LearnedWord[],
-    query: string,
-  ): readonly LearnedWord[] => {
+  return (query: string): readonly LearnedWord[] => {
     const foldedQuery = foldForSearch(query);
-    return foldedQuery === ''
-      ? words
-      : words.filter(({ term }) => getFoldedTerm(term).includes(foldedQuery));
+    if (foldedQuery === '') {
+      return words;
+    }
+    const foldedTerms = (cachedTerms ??= foldTerms(words));
+    return words.filter((_word, index) =>
+      foldedTerms[index].includes(foldedQuery),
+    );
   };
 }

@@ -10,7 +10,7 @@ export function useLearnedWords(query: string) {
   const { vocabulary } = useCore();
   const [status, setStatus] = useState<WordsStatus>('loading');
   const [words, setWords] = useState<readonly LearnedWord[]>([]);
-  const [searchWords] = useState(createWordSearch);
+  const searchWords = useMemo(() => createWordSearch(words), [words]);
   const deferredQuery = useDeferredValue(query);
 
   useEffect(() => {
@@ -24,8 +24,8 @@ export function useLearnedWords(query: string) {
   }, [vocabulary]);
 
   const matches = useMemo(
-    () => searchWords(words, deferredQuery),
-    [searchWords, words, deferredQuery],
+    () => searchWords(deferredQuery),
+    [searchWords, deferredQuery],
   );
   return { status, wordCount: words.length, matches };
 }
