@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { PreferenceService } from '../services/storage';
 import type { ReadonlyStore } from '../services/store';
+import { createTaskQueue } from '../services/task-queue';
 
 export type Validators<State> = {
   [Key in keyof State]: (value: unknown) => boolean;
@@ -52,9 +53,9 @@ export function createStoredState<State extends object>({
 }: StoredStateOptions<State>): StoredState<State> {
   const store = createStore<State>(() => defaults);
   const hasWriteFailed = createStore(() => false);
+  const enqueue = createTaskQueue();
   let values: Partial<State> = {};
   let isLoaded = false;
-  let lastWrite = Promise.resolve();
 
   async function loadValues(): Promise<void> {
     const storedValues = parseValues(
@@ -91,7 +92,7 @@ export function createStoredState<State extends object>({
     update(changes) {
       values = { ...values, ...changes };
       store.setState(changes);
-      lastWrite = lastWrite.then(writeValues);
+      enqueue(writeValues);
     },
   };
 }
