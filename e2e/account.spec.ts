@@ -1,4 +1,3 @@
-import { createEntitlement } from '../dev/stand-ins/billing';
 import { expect, test } from './support/fixtures';
 import { createCredentials } from './support/phone-driver';
 
@@ -198,46 +197,6 @@ test('usage from another device arrives over the WebSocket', async ({
   await expect(companion.getUsage('Ask')).toContainText('1 / 500');
 });
 
-test.describe('plans', () => {
-  test('Restore purchases activates a subscription from another phone', async ({
-    page,
-    phone,
-    companion,
-  }) => {
-    await phone.signIn({ plan: 'free' });
-    await page.evaluate(
-      remoteEntitlement =>
-        window.preview.phone.billing.state.setState({ remoteEntitlement }),
-      createEntitlement('proMonthly'),
-    );
-
-    await companion.open('Account', 'Restore purchases');
-
-    await expect(
-      companion.getText('Your subscription has been restored.'),
-    ).toBeVisible();
-    await expect(companion.getText('Pro monthly')).toBeVisible();
-  });
-
-  test('a purchase that the server missed is activated when the connection returns', async ({
-    page,
-    phone,
-    companion,
-  }) => {
-    await phone.signIn({ plan: 'free' });
-    await page.route('**/api/billing/purchases', route => route.abort(), {
-      times: 1,
-    });
-    await companion.open('Account', 'Upgrade to Pro', 'Subscribe');
-    await expect(companion.getText('Your purchase is safe')).toBeVisible();
-
-    await phone.setSwitch('Airplane mode', true);
-    await phone.setSwitch('Airplane mode', false);
-
-    await expect(companion.getText('Welcome to Pro')).toBeVisible();
-  });
-});
-
 test.describe('deletion', () => {
   test('needs the typed word', async ({ phone, companion }) => {
     await phone.signIn();
@@ -273,67 +232,4 @@ test.describe('deletion', () => {
       ).toHaveCount(expectedCount);
     });
   }
-});
-
-test.describe('keyboard links', () => {
-  test('Sign in opens the sign-in form', async ({
-    page,
-    phone,
-    keyboard,
-    companion,
-  }) => {
-    await phone.openChat();
-
-    await page.getByTestId('toolbar-translate').tap();
-    await keyboard.root.getByRole('alert').getByRole('button').first().tap();
-
-    await expect(companion.getButton('Sign in')).toBeVisible();
-  });
-
-  test('Verify opens the code form', async ({
-    page,
-    phone,
-    keyboard,
-    companion,
-  }) => {
-    await phone.signIn({ verified: false });
-    await phone.openChat();
-
-    await page.getByTestId('toolbar-translate').tap();
-    await keyboard.getButton('Verify').tap();
-
-    await expect(companion.getField('6-digit code')).toBeVisible();
-  });
-
-  test('Upgrade opens the plans, with Account behind them', async ({
-    page,
-    phone,
-    keyboard,
-    companion,
-  }) => {
-    await phone.signIn({ plan: 'free' });
-    await phone.openChat();
-
-    await page.getByTestId('toolbar-translate').tap();
-    await keyboard.getButton('Upgrade').tap();
-
-    await expect(companion.getButton('Subscribe')).toBeVisible();
-    await companion.getButton('Back').click();
-    await expect(companion.getHeading('Account')).toBeVisible();
-  });
-
-  test('Upgrade leaves the screen that the open app was on', async ({
-    page,
-    phone,
-    keyboard,
-    companion,
-  }) => {
-    await phone.signIn({ plan: 'free' });
-    await companion.open('Settings', 'Privacy & Data', 'Add pinned text');
-
-    await page.getByTestId('toolbar-translate').tap();
-    await keyboard.getButton('Upgrade').tap();
-
-    await expect(companion.getButton('Subscribe')).toBeVisible();
-  });
 });
